@@ -1,0 +1,79 @@
+/** A day as `YYYY-MM-DD`. It belongs to no time zone, and such strings sort in date order. */
+export type CalendarDate = string;
+
+/** What a clock on the wall shows: a date and an `HH:mm` time. */
+export interface WallClock {
+  date: CalendarDate;
+  time: string;
+}
+
+export interface DateParts {
+  year: number;
+  month: number;
+  day: number;
+}
+
+const DAY_MS = 86_400_000;
+// Japan has no daylight saving, and Hermes' Intl differs between systems.
+const JAPAN_OFFSET_MS = 9 * 3_600_000;
+
+export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+export function dateParts(date: CalendarDate): DateParts {
+  return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
+}
+
+export function dateOf({ year, month, day }: DateParts): CalendarDate {
+  return `${String(year).padStart(4, '0')}-${twoDigits(month)}-${twoDigits(day)}`;
+}
+
+export function daysInMonth(year: number, month: number): number {
+  if (month === 2) return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;
+  return month === 4 || month === 6 || month === 9 || month === 11 ? 30 : 31;
+}
+
+function utcMidnight(date: CalendarDate): number {
+  const { year, month, day } = dateParts(date);
+  return Date.UTC(year, month - 1, day);
+}
+
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+  const moved = new Date(utcMidnight(date) + days * DAY_MS);
+  return dateOf({ year: moved.getUTCFullYear(), month: moved.getUTCMonth() + 1, day: moved.getUTCDate() });
+}
+
+/** The same day of the month, or the month's last day when it is shorter. */
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+  const start = dateParts(date);
+  const index = start.year * 12 + start.month - 1 + months;
+  const year = Math.floor(index / 12);
+  const month = (index % 12) + 1;
+  return dateOf({ year, month, day: Math.min(start.day, daysInMonth(year, month)) });
+}
+
+export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
+  (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: CalendarDate): number => new Date(utcMidnight(date)).getUTCDay();
+
+/** The wall clock of this device's zone at an instant. */
+export function localClock(instant: Date): WallClock {
+  return {
+    date: dateOf({ year: instant.getFullYear(), month: instant.getMonth() + 1, day: instant.getDate() }),
+    time: `${twoDigits(instant.getHours())}:${twoDigits(instant.getMinutes())}`,
+  };
+}
+
+/** A time that daylight saving skips falls an hour later; one that it repeats is the first of the two. */
+export function localInstant({ date, time }: WallClock): Date {
+  const { year, month, day } = dateParts(date);
+  return new Date(year, month - 1, day, Number(time.slice(0, 2)), Number(time.slice(3, 5)));
+}
+
+export function japanClock(instant: Date): WallClock {
+  const shifted = new Date(instant.getTime() + JAPAN_OFFSET_MS).toISOString();
+  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+}
+
+export const japanInstant = ({ date, time }: WallClock): Date => new Date(`${date}T${time}:00+09:00`);

@@ -1,0 +1,54 @@
+import type { Language } from '../language';
+import { dateParts, weekdayOf, type CalendarDate, type WallClock } from './dates';
+import { eraYearOf } from './eras';
+
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(' ');
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const JAPANESE_WEEKDAYS = '日月火水木金土';
+
+const abbreviated = (name = ''): string => name.slice(0, 3);
+
+function monthAndDay(date: CalendarDate, language: Language): string {
+  const { month, day } = dateParts(date);
+  return language === 'ja' ? `${month}月${day}日` : `${day} ${abbreviated(MONTH_NAMES[month - 1])}`;
+}
+
+/** `2024`, `令和6年` */
+export function formatYear(date: CalendarDate, language: Language): string {
+  const { year } = dateParts(date);
+  if (language === 'en') return `${year}`;
+  const inEra = eraYearOf(date);
+  return inEra ? `${inEra.era.ja}${inEra.year === 1 ? '元' : inEra.year}年` : `${year}年`;
+}
+
+/** `31 Jan 2024`, `令和6年1月31日` */
+export function formatDate(date: CalendarDate, language: Language): string {
+  const [year, rest] = [formatYear(date, language), monthAndDay(date, language)];
+  return language === 'ja' ? year + rest : `${rest} ${year}`;
+}
+
+/** `Wed 31 Jan 2024, 10:30`, `令和6年1月31日（水）10:30` */
+export function formatDay(date: CalendarDate, language: Language, time?: string | null): string {
+  const weekday = weekdayOf(date);
+  if (language === 'ja') return `${formatDate(date, language)}（${JAPANESE_WEEKDAYS[weekday]}）${time ?? ''}`;
+  return `${abbreviated(WEEKDAY_NAMES[weekday])} ${formatDate(date, language)}${time ? `, ${time}` : ''}`;
+}
+
+/** Both ways of counting years: `Wednesday 31 January 2024 (Reiwa 6)`, `令和6年（2024年）1月31日 水曜日` */
+export function formatDateInFull(date: CalendarDate, language: Language): string {
+  const { year, month, day } = dateParts(date);
+  const inEra = eraYearOf(date);
+  const weekday = weekdayOf(date);
+  if (language === 'ja') {
+    const years = formatYear(date, language) + (inEra ? `（${year}年）` : '');
+    return `${years}${monthAndDay(date, language)} ${JAPANESE_WEEKDAYS[weekday]}曜日`;
+  }
+  const era = inEra ? ` (${inEra.era.en} ${inEra.year})` : '';
+  return `${WEEKDAY_NAMES[weekday]} ${day} ${MONTH_NAMES[month - 1]} ${year}${era}`;
+}
+
+/** `5 Jan, 08:00`, `1月5日 08:00` */
+export function formatMoment({ date, time }: WallClock, language: Language): string {
+  return `${monthAndDay(date, language)}${language === 'ja' ? '' : ','} ${time}`;
+}

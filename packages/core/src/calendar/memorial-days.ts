@@ -1,0 +1,28 @@
+import { addMonths, dateParts, type CalendarDate } from './dates';
+
+export interface MemorialDay {
+  kind: 'monthly' | 'anniversary';
+  date: CalendarDate;
+}
+
+function monthsBetween(from: CalendarDate, to: CalendarDate): number {
+  const start = dateParts(from);
+  const end = dateParts(to);
+  return (end.year - start.year) * 12 + end.month - start.month;
+}
+
+/** Each day is worked out from the death date, never from the day before it, so a short month shifts nothing. */
+function memorialDayAfter(deathDate: CalendarDate, months: number): MemorialDay {
+  return { kind: months % 12 === 0 ? 'anniversary' : 'monthly', date: addMonths(deathDate, months) };
+}
+
+/** The monthly death days and yearly anniversaries from one date to another, both included, in order. */
+export function memorialDays(deathDate: CalendarDate, from: CalendarDate, to: CalendarDate): MemorialDay[] {
+  const days: MemorialDay[] = [];
+  const last = monthsBetween(deathDate, to);
+  for (let months = Math.max(1, monthsBetween(deathDate, from)); months <= last; months++) {
+    const day = memorialDayAfter(deathDate, months);
+    if (day.date >= from && day.date <= to) days.push(day);
+  }
+  return days;
+}

@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { SERVICE_KEYS } from '../calendar';
+import { LANGUAGES } from '../language';
+import { emailAddress } from './email-address';
+import { DEFAULT_LEAD_DAYS, EARLIEST_DATE, LATEST_DATE, LIMITS } from './limits';
+import { boundedText, requiredText } from './text-fields';
+
+export const idSchema = z.guid().toLowerCase();
+export const calendarDateSchema = z.iso.date().refine((date) => date >= EARLIEST_DATE && date <= LATEST_DATE);
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+/** Always UTC with milliseconds, so that stamps compare as strings. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((text) => calendarDateSchema.safeParse(text.slice(0, 10)).success, { abort: true })
+  .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
+
+/** The phone names a photo when it is taken, so a record never holds a file path and needs no edit after the upload. */
+const photoUrlSchema = z.string().regex(/^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+export const photoUrlOf = (photoId: string): string => `/media/${photoId}`;
+export const photoIdOf = (photoUrl: string): string => photoUrl.slice(photoUrl.lastIndexOf('/') + 1);
+
+const live = { id: idSchema, updatedAt: instantSchema, deleted: z.literal(false).default(false) };
+const name = requiredText(LIMITS.nameLength);
+const otherName = boundedText(LIMITS.nameLength).nullish();
+const notes = boundedText(LIMITS.notesLength).nullish();
+
+/** Most dates stand alone, so the rule passes when either is missing. */
+export function bornBeforeDeath(person: { birthDate?: string | null; deathDate?: string | null }): boolean {
+  return !person.birthDate || !person.deathDate || person.birthDate < person.deathDate;
+}
+
+export const deceasedSchema = z
+  .object({
+    ...live,
+    ownerId: idSchema.nullish(),
+    name,
+    reading: otherName,
+    posthumousName: otherName,
+    birthDate: calendarDateSchema.nullish(),
+    deathDate: calendarDateSchema,
+    photoUrl: photoUrlSchema.nullish(),
+    notes,
+    source: z.enum(['manual', 'qr']).default('manual'),
+    sourceCode: boundedText(LIMITS.nameLength).nullish(),
+  })
+  .refine(bornBeforeDeath, { path: ['birthDate'] });
+
+export const serviceSchema = z.object({
+  ...live,
+  deceasedId: idSchema,
+  title: name,
+  standardKey: z.enum(SERVICE_KEYS).nullish(),
+  date: calendarDateSchema,
+  time: timeOfDaySchema.nullish(),
+  venue: boundedText(LIMITS.venueLength).nullish(),
+  notes,
+  leadDays: z.int().min(0).max(LIMITS.leadDays).default(DEFAULT_LEAD_DAYS),
+  status: z.enum(['planned', 'done', 'cancelled']).default('planned'),
+  emailSentAt: instantSchema.nullish(),
+});
+
+export const notifyEmailSchema = z.object({ ...live, deceasedId: idSchema, address: emailAddress() });
+
+export const treeMemberSchema = z
+  .object({
+    ...live,
+    ownerId: idSchema.nullish(),
+    name,
+    birthDate: calendarDateSchema.nullish(),
+    deathDate: calendarDateSchema.nullish(),
+    photoUrl: photoUrlSchema.nullish(),
+    gender: z.enum(['m', 'f', 'unspecified']).default('unspecified'),
+    deceasedId: idSchema.nullish(),
+    notes,
+  })
+  .refine(bornBeforeDeath, { path: ['birthDate'] });
+
+/** A `parent` link runs from the parent to the child. */
+export const treeLinkSchema = z.object({
+  ...live,
+  fromId: idSchema,
+  toId: idSchema,
+  type: z.enum(['parent', 'spouse']),
+});
+
+export const SETTINGS_ID = 'settings';
+
+export const settingsSchema = z.object({
+  ...live,
+  id: z.literal(SETTINGS_ID),
+  monthlyOn: z.boolean(),
+  anniversaryOn: z.boolean(),
+  servicesOn: z.boolean(),
+  reminderTime: timeOfDaySchema,
+  language: z.enum(LANGUAGES),
+});
+
+export const tombstoneSchema = z.object({ ...live, deleted: z.literal(true) });
+
+export type Deceased = z.infer<typeof deceasedSchema>;
+export type MemorialService = z.infer<typeof serviceSchema>;
+export type NotifyEmail = z.infer<typeof notifyEmailSchema>;
+export type TreeMember = z.infer<typeof treeMemberSchema>;
+export type TreeLink = z.infer<typeof treeLinkSchema>;
+export type SettingsRecord = z.infer<typeof settingsSchema>;
+export type Settings = Pick<SettingsRecord, 'monthlyOn' | 'anniversaryOn' | 'servicesOn' | 'reminderTime'>;
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  monthlyOn: true,
+  anniversaryOn: true,
+  servicesOn: true,
+  reminderTime: '08:00',
+};

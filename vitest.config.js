@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const onPostgres = { globalSetup: 'testing/shared-postgres.ts', testTimeout: 60_000, hookTimeout: 60_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['packages/core/test/**/*.test.ts'], testTimeout: 30_000 } },
+      { test: { name: 'server', include: ['apps/server/test/**/*.test.ts'], ...onPostgres } },
+      {
+        // The app's data layer against the real server.
+        resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
+        test: { name: 'client-server', include: ['e2e/client-server/**/*.test.ts'], ...onPostgres },
+      },
+    ],
+  },
+});
