@@ -1,3 +1,5 @@
+export * from './api';
 export * from './calendar';
 export * from './language';
 export * from './records';
+export * from './sync';

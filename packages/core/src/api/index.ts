@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './errors';
+export * from './media';
+export * from './member-fields';
+export * from './sync';
