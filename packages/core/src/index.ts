@@ -2,4 +2,5 @@ export * from './api';
 export * from './calendar';
 export * from './language';
 export * from './records';
+export * from './reminders';
 export * from './sync';

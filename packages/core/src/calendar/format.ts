@@ -4,8 +4,8 @@ import { eraYearOf } from './eras';
 
 export const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(' ');
-const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const JAPANESE_WEEKDAYS = '日月火水木金土';
+export const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+export const JAPANESE_WEEKDAYS = '日月火水木金土';
 
 const abbreviated = (name = ''): string => name.slice(0, 3);
 

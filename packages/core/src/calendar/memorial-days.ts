@@ -1,3 +1,4 @@
+import type { Language } from '../language';
 import { addMonths, dateParts, type CalendarDate } from './dates';
 
 export interface MemorialDay {
@@ -16,6 +17,19 @@ function memorialDayAfter(deathDate: CalendarDate, months: number): MemorialDay 
   return { kind: months % 12 === 0 ? 'anniversary' : 'monthly', date: addMonths(deathDate, months) };
 }
 
+/** Every memorial day from a date on, in order and without end. */
+export function* memorialDaysFrom(
+  deathDate: CalendarDate,
+  from: CalendarDate,
+  { anniversariesOnly = false } = {},
+): Generator<MemorialDay, never> {
+  const step = anniversariesOnly ? 12 : 1;
+  for (let months = Math.ceil(Math.max(1, monthsBetween(deathDate, from)) / step) * step; ; months += step) {
+    const day = memorialDayAfter(deathDate, months);
+    if (day.date >= from) yield day;
+  }
+}
+
 /** The monthly death days and yearly anniversaries from one date to another, both included, in order. */
 export function memorialDays(deathDate: CalendarDate, from: CalendarDate, to: CalendarDate): MemorialDay[] {
   const days: MemorialDay[] = [];
@@ -26,3 +40,10 @@ export function memorialDays(deathDate: CalendarDate, from: CalendarDate, to: Ca
   }
   return days;
 }
+
+const DAY_NAMES = {
+  monthly: { en: 'Monthly death day', ja: '月命日' },
+  anniversary: { en: 'Yearly anniversary', ja: '祥月命日' },
+};
+
+export const memorialDayName = (kind: MemorialDay['kind'], language: Language): string => DAY_NAMES[kind][language];

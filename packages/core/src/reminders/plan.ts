@@ -1,0 +1,59 @@
+import { addDays, inEventOrder, memorialDaysFrom, type CalendarDate, type WallClock } from '../calendar';
+import { DEFAULT_LEAD_DAYS, LIMITS, type Deceased, type MemorialService, type Settings } from '../records';
+import { NearestDays, type RemindedDay } from './nearest-days';
+
+export interface PlannedReminder extends RemindedDay {
+  time: string;
+  /** The last one that fits while more lie beyond: it asks the user to open the app. */
+  asksToOpenApp: boolean;
+}
+
+export interface PlanInput {
+  people: readonly Deceased[];
+  services: readonly MemorialService[];
+  settings: Settings;
+  /** The phone's wall clock. */
+  now: WallClock;
+}
+
+function addMemorialDays(nearest: NearestDays, person: Deceased, from: CalendarDate, settings: Settings): void {
+  for (const day of memorialDaysFrom(person.deathDate, from, { anniversariesOnly: !settings.monthlyOn })) {
+    if (day.date > nearest.horizon) return;
+    if (day.kind === 'monthly' || settings.anniversaryOn) nearest.add(person.id, day.date, day);
+  }
+}
+
+function addService(nearest: NearestDays, service: MemorialService, from: CalendarDate): void {
+  const { deceasedId, date, leadDays = DEFAULT_LEAD_DAYS } = service;
+  const event = { kind: 'service', date, service } as const;
+  nearest.add(deceasedId, date, event);
+  const advance = addDays(date, -leadDays);
+  if (advance !== date && advance >= from) nearest.add(deceasedId, advance, event);
+}
+
+/** The nearest 60 reminders that are still ahead, in order: one for each person and day. */
+export function planReminders({ people, services, settings, now }: PlanInput): PlannedReminder[] {
+  const time = settings.reminderTime;
+  const from = time > now.time ? now.date : addDays(now.date, 1);
+  const remembered = people.filter((person) => !person.deleted);
+  // One more than fits, to learn whether any lie beyond.
+  const nearest = new NearestDays(LIMITS.pendingReminders + 1);
+
+  if (settings.monthlyOn || settings.anniversaryOn) {
+    for (const person of remembered) addMemorialDays(nearest, person, from, settings);
+  }
+  if (settings.servicesOn) {
+    const ids = new Set(remembered.map(({ id }) => id));
+    for (const service of services) {
+      if (service.deleted || service.date < from || service.date > nearest.serviceHorizon) continue;
+      const over = service.status === 'done' || service.status === 'cancelled';
+      if (!over && ids.has(service.deceasedId)) addService(nearest, service, from);
+    }
+  }
+
+  const days = nearest.inOrder();
+  const last = days.length > LIMITS.pendingReminders ? LIMITS.pendingReminders - 1 : undefined;
+  return days
+    .slice(0, LIMITS.pendingReminders)
+    .map((day, index) => ({ ...day, events: inEventOrder(day.events), time, asksToOpenApp: index === last }));
+}
