@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './errors';
+export * from './mail';
 export * from './media';
 export * from './member-fields';
 export * from './sync';

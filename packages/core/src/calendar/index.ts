@@ -2,6 +2,7 @@ export * from './age';
 export * from './dates';
 export * from './eras';
 export * from './format';
+export * from './ics';
 export * from './memorial-days';
 export * from './standard-services';
 export * from './timeline';

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { deceasedSchema, idSchema, instantSchema, serviceSchema } from '../records';
+
+/** Each needs a session, and each answers 200 with the account's `MailOverview`. */
+export const MAIL_PATHS = {
+  /** GET */
+  overview: '/mail',
+  /** POST `SendNowRequest`. Sync first: 404 if the server lacks the service, 409 if it is not planned or has begun. */
+  sendNow: '/mail/send-now',
+  /** POST `ResendRequest`. 404 for an unknown delivery; 409 if its service or address is gone, or the service has begun. */
+  resend: '/mail/resend',
+  /** POST `ChangeNoticeRequest`. Sync first. Repeating it sends nothing more; nor does it fail if nobody was mailed. */
+  notices: '/mail/notices',
+} as const;
+
+/** `moved` is any change of day, time or venue. To relatives, a deleted service or person is `cancelled`. */
+export const MAIL_KINDS = ['invitation', 'moved', 'cancelled'] as const;
+export type MailKind = (typeof MAIL_KINDS)[number];
+
+export const DELIVERY_STATES = [
+  'waiting', // goes at `at`; `cause` says what holds it, if anything
+  'retrying', // the next try is at `at`
+  'sent', // accepted by the relay at `at`
+  'failed', // refused for good
+  'unconfirmed', // may or may not have arrived
+  'stopped', // the relative followed the stop link
+  'missed', // the service begins before the message can go
+  'sent_earlier', // the service came with `emailSentAt` already set, so it is not mailed by itself
+] as const;
+export type DeliveryState = (typeof DELIVERY_STATES)[number];
+
+export const DELIVERY_CAUSES = [
+  // waiting
+  'late_edit',
+  'daily_limit',
+  'suspended',
+  // retrying
+  'deferred',
+  'relay_unavailable',
+  // failed
+  'address_refused',
+  'message_refused',
+  // unconfirmed
+  'reply_lost',
+] as const;
+export type DeliveryCause = (typeof DELIVERY_CAUSES)[number];
+
+/** One message to one address. A service has one invitation an address, and one more row for each notice. */
+export const deliverySchema = z.object({
+  id: idSchema,
+  serviceId: idSchema,
+  deceasedId: idSchema,
+  address: z.string(),
+  kind: z.enum(MAIL_KINDS),
+  state: z.enum(DELIVERY_STATES),
+  cause: z.enum(DELIVERY_CAUSES).nullable(),
+  at: instantSchema,
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const mailOverviewSchema = z.object({
+  /** Oldest first. */
+  deliveries: z.array(deliverySchema),
+  stoppedAddresses: z.array(z.string()),
+  /** For the preview, as `serviceMessage` takes them. */
+  senderName: z.string(),
+  replyable: z.boolean(),
+  dailyLimit: z.int(),
+});
+export type MailOverview = z.infer<typeof mailOverviewSchema>;
+
+export const canResend = ({ state }: { state: string }): boolean =>
+  state === 'failed' || state === 'unconfirmed' || state === 'sent_earlier';
+
+/** Who hears of a change: everyone whom the invitation may have reached. */
+export const mayHaveArrived = ({ state }: { state: string }): boolean =>
+  state === 'sent' || state === 'unconfirmed' || state === 'sent_earlier';
+
+export const sendNowRequestSchema = z.object({ serviceId: idSchema });
+export type SendNowRequest = z.infer<typeof sendNowRequestSchema>;
+
+export const resendRequestSchema = z.object({ deliveryId: idSchema });
+export type ResendRequest = z.infer<typeof resendRequestSchema>;
+
+const mailedServiceSchema = serviceSchema.pick({
+  id: true,
+  title: true,
+  standardKey: true,
+  date: true,
+  time: true,
+  venue: true,
+});
+export type MailedService = z.infer<typeof mailedServiceSchema>;
+
+/** It brings its own content, because the server keeps none of a deleted service or person. */
+export const changeNoticeRequestSchema = z.object({
+  /** Made on the phone when the user says yes, and kept through every retry. */
+  requestId: idSchema,
+  kind: z.enum(MAIL_KINDS).exclude(['invitation']),
+  person: z.object({ name: deceasedSchema.shape.name }),
+  /** As it now stands, or as it last stood. */
+  service: mailedServiceSchema,
+  previous: mailedServiceSchema.pick({ date: true, time: true }).nullish(),
+});
+export type ChangeNoticeRequest = z.infer<typeof changeNoticeRequestSchema>;

@@ -1,0 +1,34 @@
+import { addDays, japanInstant } from '../calendar';
+import type { MemorialService } from '../records';
+
+/** Time to add the other addresses or mend a slip, when an e-mail is already overdue as it is entered. */
+export const LATE_EDIT_MINUTES = 5;
+
+/** Messages that one account may send in a day, before and after its own address is confirmed. */
+export const DAILY_MAIL_LIMITS = { unconfirmed: 50, confirmed: 300 } as const;
+
+/** The owner's reminder time, in Japan, `leadDays` before the service. */
+export const mailMoment = (service: Pick<MemorialService, 'date' | 'leadDays'>, reminderTime: string): Date =>
+  japanInstant({ date: addDays(service.date, -service.leadDays), time: reminderTime });
+
+/** Nothing is sent from here on: the service has begun or, with no time given, its day is over. */
+export const mailDeadline = ({ date, time }: Pick<MemorialService, 'date' | 'time'>): Date =>
+  japanInstant(time ? { date, time } : { date: addDays(date, 1), time: '00:00' });
+
+export interface MailDue {
+  at: Date;
+  /** The usual moment had passed, so the e-mail follows the edit. */
+  late: boolean;
+}
+
+/** When a service's e-mail goes if its last edit reached the server at `editedAt`; null if that would be too late. */
+export function mailDue(
+  service: Pick<MemorialService, 'date' | 'time' | 'leadDays'>,
+  reminderTime: string,
+  editedAt: Date,
+): MailDue | null {
+  const moment = mailMoment(service, reminderTime);
+  const late = moment < editedAt;
+  const at = late ? new Date(editedAt.getTime() + LATE_EDIT_MINUTES * 60_000) : moment;
+  return at < mailDeadline(service) ? { at, late } : null;
+}
