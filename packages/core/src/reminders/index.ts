@@ -1,2 +1,4 @@
-export * from './plan';
+export { planReminders, type PlannedReminder, type ReminderRecords } from './plan';
+export * from './reconcile';
+export * from './reminder-id';
 export * from './reminder-text';

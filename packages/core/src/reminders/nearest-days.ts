@@ -1,14 +1,16 @@
 import { addDays, type CalendarDate, type MemorialEvent } from '../calendar';
 import { LIMITS } from '../records';
+import { reminderId } from './reminder-id';
 
 export interface RemindedDay {
-  /** One for each person and day. Ids sort by day. */
   id: string;
   deceasedId: string;
   date: CalendarDate;
   /** What the reminder is about. A service lies after `date` when this is its advance reminder. */
   events: MemorialEvent[];
 }
+
+export type DayFilter = (id: string, date: CalendarDate, event: MemorialEvent) => boolean;
 
 const FAR_FUTURE = '9000-01-01';
 
@@ -23,13 +25,17 @@ export class NearestDays {
   private readonly days = new Map<string, RemindedDay>();
   private trimAt: number;
 
-  constructor(private readonly count: number) {
+  constructor(
+    private readonly count: number,
+    private readonly wanted: DayFilter,
+  ) {
     this.trimAt = count;
   }
 
   add(deceasedId: string, date: CalendarDate, event: MemorialEvent): void {
     if (date > this.horizon) return;
-    const id = `${date}/${deceasedId}`;
+    const id = reminderId(date, deceasedId);
+    if (!this.wanted(id, date, event)) return;
     const day = this.days.get(id);
     if (day) day.events.push(event);
     else this.days.set(id, { id, deceasedId, date, events: [event] });

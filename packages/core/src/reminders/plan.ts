@@ -1,19 +1,17 @@
 import { addDays, inEventOrder, memorialDaysFrom, type CalendarDate, type WallClock } from '../calendar';
 import { DEFAULT_LEAD_DAYS, LIMITS, type Deceased, type MemorialService, type Settings } from '../records';
-import { NearestDays, type RemindedDay } from './nearest-days';
+import { NearestDays, type DayFilter, type RemindedDay } from './nearest-days';
 
 export interface PlannedReminder extends RemindedDay {
   time: string;
-  /** The last one that fits while more lie beyond: it asks the user to open the app. */
-  asksToOpenApp: boolean;
+  /** Only on the last one that fits while more lie beyond. That one asks the user to open the app. */
+  firstDayLeftOut?: CalendarDate;
 }
 
-export interface PlanInput {
+export interface ReminderRecords {
   people: readonly Deceased[];
   services: readonly MemorialService[];
   settings: Settings;
-  /** The phone's wall clock. */
-  now: WallClock;
 }
 
 function addMemorialDays(nearest: NearestDays, person: Deceased, from: CalendarDate, settings: Settings): void {
@@ -31,13 +29,15 @@ function addService(nearest: NearestDays, service: MemorialService, from: Calend
   if (advance !== date && advance >= from) nearest.add(deceasedId, advance, event);
 }
 
-/** The nearest 60 reminders that are still ahead, in order: one for each person and day. */
-export function planReminders({ people, services, settings, now }: PlanInput): PlannedReminder[] {
-  const time = settings.reminderTime;
-  const from = time > now.time ? now.date : addDays(now.date, 1);
+/** The first 60 reminders from a day on, of those that `wanted` lets through. */
+export function nearestReminders(
+  { people, services, settings }: ReminderRecords,
+  from: CalendarDate,
+  wanted: DayFilter,
+): PlannedReminder[] {
   const remembered = people.filter((person) => !person.deleted);
   // One more than fits, to learn whether any lie beyond.
-  const nearest = new NearestDays(LIMITS.pendingReminders + 1);
+  const nearest = new NearestDays(LIMITS.pendingReminders + 1, wanted);
 
   if (settings.monthlyOn || settings.anniversaryOn) {
     for (const person of remembered) addMemorialDays(nearest, person, from, settings);
@@ -52,8 +52,19 @@ export function planReminders({ people, services, settings, now }: PlanInput): P
   }
 
   const days = nearest.inOrder();
-  const last = days.length > LIMITS.pendingReminders ? LIMITS.pendingReminders - 1 : undefined;
-  return days
-    .slice(0, LIMITS.pendingReminders)
-    .map((day, index) => ({ ...day, events: inEventOrder(day.events), time, asksToOpenApp: index === last }));
+  const firstDayLeftOut = days[LIMITS.pendingReminders]?.date;
+  return days.slice(0, LIMITS.pendingReminders).map((day, index) => ({
+    ...day,
+    events: inEventOrder(day.events),
+    time: settings.reminderTime,
+    ...(firstDayLeftOut && index === LIMITS.pendingReminders - 1 && { firstDayLeftOut }),
+  }));
+}
+
+export const firstDayAhead = (now: WallClock, reminderTime: string): CalendarDate =>
+  reminderTime > now.time ? now.date : addDays(now.date, 1);
+
+/** The nearest 60 reminders that are still ahead by the phone's wall clock, in order: one for each person and day. */
+export function planReminders({ now, ...records }: ReminderRecords & { now: WallClock }): PlannedReminder[] {
+  return nearestReminders(records, firstDayAhead(now, records.settings.reminderTime), () => true);
 }

@@ -39,6 +39,6 @@ function lineAbout(event: MemorialEvent, remindedOn: CalendarDate, language: Lan
 /** Names the person and each occasion. */
 export function reminderText(reminder: PlannedReminder, personName: string, language: Language): ReminderText {
   const lines = reminder.events.map((event) => lineAbout(event, reminder.date, language));
-  if (reminder.asksToOpenApp) lines.push(WORDING[language].openApp);
+  if (reminder.firstDayLeftOut) lines.push(WORDING[language].openApp);
   return { title: WORDING[language].title(personName), body: lines.join('\n') };
 }
