@@ -5,3 +5,4 @@ export * from './mail';
 export * from './records';
 export * from './reminders';
 export * from './sync';
+export * from './faults';

@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+
+const GROUND = '#000000';
+const APP_ID = process.env.APP_ID ?? 'jp.example.memorialreminder';
+
+const PERMISSION_TEXT = {
+  en: {
+    NSCameraUsageDescription: 'The camera takes portraits, scans the QR code from your funeral company, and enlarges small print.',
+    NSPhotoLibraryUsageDescription: 'You can choose a photo of the person from your library.',
+  },
+  ja: {
+    NSCameraUsageDescription: 'お写真の撮影、葬儀社のQRコードの読み取り、拡大鏡にカメラを使います。',
+    NSPhotoLibraryUsageDescription: '故人やご家族のお写真を選ぶために使います。',
+  },
+};
+
+const cameraPermission = PERMISSION_TEXT.en.NSCameraUsageDescription;
+const photosPermission = PERMISSION_TEXT.en.NSPhotoLibraryUsageDescription;
+
+const locale = (name: string, permissions: Record<string, string>): NonNullable<ExpoConfig['locales']>[string] => ({
+  ios: { CFBundleDisplayName: name, ...permissions },
+  android: { app_name: name },
+});
+
+const config: ExpoConfig = {
+  name: 'Memorial Reminder',
+  slug: 'memorial-reminder',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: GROUND,
+  icon: './assets/icon.png',
+  locales: { en: locale('Memorial Reminder', PERMISSION_TEXT.en), ja: locale('命日ごよみ', PERMISSION_TEXT.ja) },
+  ios: {
+    bundleIdentifier: APP_ID,
+    // AsyncStorage leaves itself out of the phone's backups unless told otherwise.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#050D24' },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // The system's photo picker needs no storage permission.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { favicon: './assets/icon.png', output: 'single' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: GROUND }],
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#004CFF' }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    // Its backup rules would leave out the records and photos.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    'expo-background-task',
+    '@react-native-community/datetimepicker',
+    './plugins/with-android-storage',
+  ],
+};
+
+export default config;

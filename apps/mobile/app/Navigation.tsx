@@ -1,0 +1,30 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { colors } from '@/constants/theme';
+import { startFeatures } from '@/context/features';
+import { useLanguage } from '@/hooks/useSettings';
+import { navigationRef } from './routes';
+import { StackNavigator } from './StackNavigator';
+
+const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground, primary: colors.link } };
+
+export function Navigation(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  // A parent's effect runs after its children's, so features may navigate as they start.
+  useEffect(() => startFeatures(), []);
+
+  // Browsers choose between Japanese and Chinese forms of a kanji by the page's language.
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
+      <StackNavigator />
+    </NavigationContainer>
+  );
+}

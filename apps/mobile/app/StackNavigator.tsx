@@ -1,0 +1,48 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { Spinner } from '@/components/item/Spinner';
+import { AnnouncementsScreen } from './announcements/AnnouncementsScreen';
+import { SignInScreen } from './club/SignInScreen';
+import { DeceasedDetailScreen } from './deceased/DeceasedDetailScreen';
+import { DeceasedFormScreen } from './deceased/DeceasedFormScreen';
+import { NotifyEmailsScreen } from './notify/NotifyEmailsScreen';
+import type { StackParams } from './routes';
+import { ServiceFormScreen } from './services/ServiceFormScreen';
+import { ReminderCheckScreen } from './settings/ReminderCheckScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+import { TabNavigator } from './TabNavigator';
+import { MemberFormScreen } from './tree/MemberFormScreen';
+import { YourDataScreen } from './your-data/YourDataScreen';
+
+const QrScanScreen = lazy(async () => ({ default: (await import('./qr/QrScanScreen')).QrScanScreen }));
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function StackNavigator(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Suspense fallback={<Spinner />}>{children}</Suspense>}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+
+      <Stack.Screen name="DeceasedDetail" component={DeceasedDetailScreen} />
+      <Stack.Screen name="DeceasedForm" component={DeceasedFormScreen} />
+      <Stack.Screen name="ServiceForm" component={ServiceFormScreen} />
+
+      <Stack.Screen name="NotifyEmails" component={NotifyEmailsScreen} />
+
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="ReminderCheck" component={ReminderCheckScreen} />
+
+      <Stack.Screen name="YourData" component={YourDataScreen} />
+
+      <Stack.Screen name="QrScan" component={QrScanScreen} />
+      <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
+
+      <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+    </Stack.Navigator>
+  );
+}

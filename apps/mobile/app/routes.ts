@@ -1,0 +1,41 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ServiceKey } from '@memorial/core';
+
+export type TabName = 'Home' | 'FamilyTree' | 'Coupons' | 'Magnifier' | 'Club';
+export type TabParams = Record<TabName, undefined>;
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  DeceasedDetail: { deceasedId: string };
+  DeceasedForm: { deceasedId?: string } | undefined;
+  ServiceForm: { deceasedId: string; serviceId?: string; standardKey?: ServiceKey };
+
+  NotifyEmails: { deceasedId: string; serviceId?: string };
+
+  SignIn: undefined;
+
+  Settings: undefined;
+  ReminderCheck: undefined;
+
+  YourData: undefined;
+
+  QrScan: undefined;
+  Announcements: undefined;
+
+  MemberForm: { memberId?: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
+
+/** For navigating from outside a screen: a tapped reminder, a refused token. */
+export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Icon } from '@/components/icons/Icon';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+
+function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
+  if (!isVisible) return null;
+  const tone = type === 'error' ? 'error' : 'good';
+  return (
+    <View role="status" style={tw`mx-4 max-w-[560px] flex-row items-center gap-2.5 rounded-2xl border border-${tone} bg-raised px-4 py-3`}>
+      <Icon name={type === 'error' ? 'alert' : 'check'} color={tone} />
+      <Words>{text1}</Words>
+    </View>
+  );
+}
+
+const CARDS: ToastConfig = { success: ToastCard, error: ToastCard };
+
+/** Toasts stand under the header and let taps through, so they never block a button. */
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View pointerEvents="none" style={tw`absolute inset-0`}>
+      <Toast config={CARDS} topOffset={top + 74} swipeable={false} />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RoundButton } from '@/components/button/RoundButton';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+import { TabHeaderButtons } from './TabHeaderButtons';
+
+/** On a tab it holds Announcements and Settings; on any other screen, the way back. */
+export function HeaderPill({ title, actions }: { title: string; actions?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const onTab = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View style={tw`mx-3.5 min-h-14 flex-row items-center gap-1.5 rounded-[28px] bg-heading/8 p-1`}>
+      {!onTab && <RoundButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+      <Words type="subheading" role="heading" center={!onTab} style={[tw`flex-1`, onTab && tw`pl-4`]}>
+        {title}
+      </Words>
+      {onTab ? <TabHeaderButtons /> : (actions ?? <View style={tw`w-12`} />)}
+    </View>
+  );
+}

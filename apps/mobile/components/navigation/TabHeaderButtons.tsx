@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RoundButton } from '@/components/button/RoundButton';
+
+export function TabHeaderButtons(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <RoundButton icon="bell" label={t('common.announcements')} onPress={() => navigation.navigate('Announcements')} />
+      <RoundButton icon="settings" label={t('common.settings')} onPress={() => navigation.navigate('Settings')} />
+    </>
+  );
+}

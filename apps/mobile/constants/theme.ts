@@ -1,0 +1,45 @@
+import { create } from 'twrnc';
+
+export const colors = {
+  ground: '#000000',
+  // Outlines, glow and fills only: too dark to read as text.
+  accent: '#004CFF',
+  link: '#8FB4FF',
+  panel: '#0D1B3B',
+  deep: '#050D24',
+  bar: '#0C1A36',
+  raised: '#1D2C4F',
+  chip: '#06205F',
+  button: '#002A94',
+  rule: '#0A2A73',
+  mist: '#5FD0E0',
+  heading: '#FFFFFF',
+  body: '#F6FBFD',
+  secondary: '#BAC1C4',
+  disabled: '#95989A',
+  good: '#40BF81',
+  error: '#FF9A94',
+} as const;
+
+export type ColorName = keyof typeof colors;
+
+export const tw = create({ theme: { extend: { colors } } });
+
+export const glow = {
+  soft: { boxShadow: `inset 0 0 14px ${colors.accent}40` },
+  strong: { boxShadow: `inset 0 0 14px ${colors.accent}` },
+} as const;
+
+export const LARGE_TEXT_SCALE = 1.3;
+
+export const typeStyles = {
+  title: { font: 'heading', size: 26 },
+  heading: { font: 'heading', size: 20 },
+  subheading: { font: 'heading', size: 17 },
+  body: { font: 'body', size: 16 },
+  strong: { font: 'strong', size: 16 },
+  small: { font: 'body', size: 14 },
+  input: { font: 'input', size: 16 },
+} as const;
+
+export type TypeStyle = keyof typeof typeStyles;

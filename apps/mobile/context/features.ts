@@ -1,0 +1,7 @@
+/** What runs while the app is open. Each starts once the records are read, and returns how to stop it. */
+const FEATURES: (() => () => void)[] = [];
+
+export function startFeatures(): () => void {
+  const stops = FEATURES.map((start) => start());
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,26 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LANGUAGES, type Language } from '@memorial/core';
+import * as text from '@/constants/text';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Feature in keyof typeof text]: (typeof text)[Feature]['en'] } };
+  }
+}
+
+export const phoneLanguage: Language = getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
+
+const textIn = (language: Language): object =>
+  Object.fromEntries(Object.entries(text).map(([feature, both]) => [feature, both[language]]));
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: phoneLanguage,
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: textIn(language) }])),
+  initAsync: false,
+  // React Native shows strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});

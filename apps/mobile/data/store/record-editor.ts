@@ -1,0 +1,75 @@
+import { RECORD_SCHEMAS, type LiveRecord, type RecordKind } from '@memorial/core';
+import { CLOCK_OFFSET } from './local-values';
+import type { RecordStore, Write } from './record-store';
+import { liveRecords, type Entries } from './visible-records';
+
+export type Fields<Kind extends RecordKind> = Partial<Omit<LiveRecord<Kind>, 'id' | 'updatedAt' | 'deleted'>>;
+
+/** `fields` are set, and `null` clears an optional one. `defaults` count only where the record has no value. */
+export type Edit = {
+  [Kind in RecordKind]: { kind: Kind; id: string; fields: Fields<Kind>; defaults?: Fields<Kind> };
+}[RecordKind];
+
+export interface RecordEditor {
+  /** Lays each edit over the record as it stands now, so a field that changed while a form was open is kept. */
+  save(...edits: Edit[]): Promise<void>;
+  /** Deletes a record with what hangs on it. */
+  remove(kind: RecordKind, id: string): Promise<void>;
+  /** Completes a deletion that the app died in the middle of. */
+  finishRemovals(): Promise<void>;
+  /** The stamp for an edit now: later than the version that it replaces, whatever the phone's clock says. */
+  stampAfter(previous?: string): string;
+}
+
+export function createRecordEditor(store: RecordStore, now: () => number = () => Date.now()): RecordEditor {
+  function stampAfter(previous?: string): string {
+    const earliest = previous ? Date.parse(previous) + 1 : 0;
+    return new Date(Math.max(now() + store.readLocal(CLOCK_OFFSET), earliest)).toISOString();
+  }
+
+  function edited(entries: Entries, { kind, id, fields, defaults }: Edit): Write {
+    const current = entries[kind].get(id)?.record;
+    const updatedAt = stampAfter(current?.updatedAt);
+    const record = RECORD_SCHEMAS[kind].parse({ ...defaults, ...current, ...fields, id, updatedAt, deleted: false });
+    return { kind, record, pending: true };
+  }
+
+  function removed(entries: Entries, kind: RecordKind, id: string): Write {
+    const updatedAt = stampAfter(entries[kind].get(id)?.record.updatedAt);
+    return { kind, record: { id, updatedAt, deleted: true }, pending: true };
+  }
+
+  function dependants(entries: Entries, isGone: (kind: RecordKind, id: string) => boolean): Write[] {
+    return [
+      ...(['services', 'notifyEmails'] as const).flatMap((kind) =>
+        liveRecords(entries, kind)
+          .filter(({ deceasedId }) => isGone('deceased', deceasedId))
+          .map(({ id }) => removed(entries, kind, id)),
+      ),
+      ...liveRecords(entries, 'treeMembers')
+        .filter(({ deceasedId }) => deceasedId && isGone('deceased', deceasedId))
+        .map(({ id }) => edited(entries, { kind: 'treeMembers', id, fields: { deceasedId: null } })),
+      ...liveRecords(entries, 'treeLinks')
+        .filter(({ fromId, toId }) => isGone('treeMembers', fromId) || isGone('treeMembers', toId))
+        .map(({ id }) => removed(entries, 'treeLinks', id)),
+    ];
+  }
+
+  return {
+    stampAfter,
+    save: (...edits) => store.transact((entries) => edits.map((edit) => edited(entries, edit))),
+    // The record itself is written first: once it is gone, whatever hangs on it is hidden.
+    remove: (kind, id) =>
+      store.transact((entries) => [
+        removed(entries, kind, id),
+        ...dependants(entries, (otherKind, otherId) => otherKind === kind && otherId === id),
+      ]),
+    finishRemovals: () =>
+      store.transact((entries) =>
+        dependants(entries, (kind, id) => {
+          const entry = entries[kind].get(id);
+          return entry !== undefined && entry.pending && entry.record.deleted;
+        }),
+      ),
+  };
+}

@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { RECORD_KINDS, type FaultReporter, type RecordKind } from '@memorial/core';
+import { SYNC_CURSOR, valueIn, type LocalValue } from './local-values';
+import { encodeRow, localKey, recordKey, type Entry } from './rows';
+import type { KeyValueStorage } from './storage';
+import { createTwinStorage } from './twin-storage';
+import { noEntries, visibleRecords, type Entries, type VisibleRecords } from './visible-records';
+
+export interface StoreState {
+  /** Until this is true, empty lists mean "not read yet", not "no records". */
+  opened: boolean;
+  records: VisibleRecords;
+  pendingCount: number;
+  setAsideCount: number;
+  local: Record<string, unknown>;
+}
+
+export interface Write extends Entry {
+  kind: RecordKind;
+}
+
+export interface RecordStore {
+  state: StoreApi<StoreState>;
+  /** Reads everything from the phone's storage. If it throws, nothing can be written until it succeeds. */
+  open(): Promise<void>;
+  /** Every record and tombstone. Read only. */
+  entries(): Entries;
+  /** Runs `plan` when no other write is under way, stores what it returns, and only then shows it. */
+  transact(plan: (entries: Entries) => Write[]): Promise<void>;
+  /** Removes all records from this phone without deleting them anywhere else. */
+  forgetRecords(): Promise<void>;
+  readLocal<Value>(local: LocalValue<Value>): Value;
+  writeLocal<Value>(local: LocalValue<Value>, change: Value | ((current: Value) => Value)): Promise<void>;
+}
+
+interface StoreParts {
+  storage: KeyValueStorage;
+  secondCopy: KeyValueStorage;
+  reportFault: FaultReporter;
+}
+
+export function createRecordStore({ storage, secondCopy, reportFault }: StoreParts): RecordStore {
+  const twin = createTwinStorage(storage, secondCopy, reportFault);
+  let entries = noEntries();
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  const state = createStore<StoreState>(() => ({
+    opened: false,
+    records: visibleRecords(entries),
+    pendingCount: 0,
+    setAsideCount: 0,
+    local: {},
+  }));
+
+  function inTurn(task: () => Promise<void>): Promise<void> {
+    const turn = lastTurn.then(task);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  async function persist(change: () => Promise<void>): Promise<void> {
+    if (!state.getState().opened) throw new Error('The store is not open');
+    await change().catch((error: unknown) => {
+      reportFault('storage-write-failed', error);
+      throw error;
+    });
+  }
+
+  function remember(kind: RecordKind, entry: Entry): void {
+    (entries[kind] as Map<string, Entry>).set(entry.record.id, entry);
+  }
+
+  function publish(more?: Partial<StoreState>): void {
+    let pendingCount = 0;
+    for (const kind of RECORD_KINDS) for (const { pending } of entries[kind].values()) if (pending) pendingCount++;
+    state.setState(({ records }) => ({ ...more, pendingCount, records: visibleRecords(entries, records) }));
+  }
+
+  async function load(): Promise<void> {
+    state.setState({ opened: false });
+    const { rows, damaged, setAsideCount } = await twin.load().catch((error: unknown) => {
+      reportFault('storage-read-failed', error);
+      throw error;
+    });
+    const local: Record<string, unknown> = {};
+    entries = noEntries();
+    for (const row of rows) {
+      if ('kind' in row) remember(row.kind, row.entry);
+      else local[row.name] = row.value;
+    }
+    if (damaged) {
+      delete local[SYNC_CURSOR.name];
+      await twin.erase([localKey(SYNC_CURSOR.name)]);
+    }
+    publish({ opened: true, local, setAsideCount });
+  }
+
+  const readLocal = <Value>(local: LocalValue<Value>): Value => valueIn(state.getState().local, local);
+
+  return {
+    state,
+    readLocal,
+    entries: () => entries,
+    open: () => inTurn(load),
+    transact: (plan) =>
+      inTurn(async () => {
+        const writes = plan(entries);
+        if (!writes.length) return;
+        await persist(() => twin.write(writes.map(({ kind, ...entry }) => [recordKey(kind, entry.record.id), encodeRow(entry)])));
+        for (const { kind, ...entry } of writes) remember(kind, entry);
+        publish();
+      }),
+    forgetRecords: () =>
+      inTurn(async () => {
+        const keys = RECORD_KINDS.flatMap((kind) => [...entries[kind].keys()].map((id) => recordKey(kind, id)));
+        await persist(() => twin.erase([localKey(SYNC_CURSOR.name), ...keys]));
+        entries = noEntries();
+        publish({ local: { ...state.getState().local, [SYNC_CURSOR.name]: null } });
+      }),
+    writeLocal: <Value>(local: LocalValue<Value>, change: Value | ((current: Value) => Value)) =>
+      inTurn(async () => {
+        const value = typeof change === 'function' ? (change as (current: Value) => Value)(readLocal(local)) : change;
+        await persist(() => twin.write([[localKey(local.name), encodeRow({ value })]]));
+        state.setState((current) => ({ local: { ...current.local, [local.name]: value } }));
+      }),
+  };
+}

@@ -1,0 +1,39 @@
+import { parseRecord, RECORD_KINDS, type RecordKind, type SyncedRecord } from '@memorial/core';
+
+export const STORE_FORMAT = 1;
+
+/** `pending` shares the record's key, so an edit and its place in the sync queue are one write. */
+export interface Entry<Kind extends RecordKind = RecordKind> {
+  record: SyncedRecord<Kind>;
+  pending: boolean;
+}
+
+export type Row = { kind: RecordKind; entry: Entry } | { name: string; value: unknown };
+
+const RECORD = 'record.';
+const LOCAL = 'local.';
+
+export const recordKey = (kind: RecordKind, id: string): string => `${RECORD}${kind}.${id}`;
+export const localKey = (name: string): string => LOCAL + name;
+export const isStoreKey = (key: string): boolean => key.startsWith(RECORD) || key.startsWith(LOCAL);
+
+export const encodeRow = (content: Entry | { value: unknown }): string =>
+  JSON.stringify({ format: STORE_FORMAT, ...content });
+
+function parseJson(text: string): Record<string, unknown> | undefined {
+  try {
+    return JSON.parse(text) as Record<string, unknown>;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Nothing, for a row that is damaged or of a format that this version does not know. */
+export function decodeRow(key: string, text: string): Row | undefined {
+  const stored = parseJson(text);
+  if (stored?.format !== STORE_FORMAT) return undefined;
+  if (key.startsWith(LOCAL)) return { name: key.slice(LOCAL.length), value: stored.value };
+  const kind = RECORD_KINDS.find((candidate) => key.startsWith(recordKey(candidate, '')));
+  const record = kind && parseRecord(kind, stored.record).data;
+  return kind && record && { kind, entry: { record, pending: stored.pending === true } };
+}

@@ -1,0 +1,30 @@
+import { DEFAULT_SETTINGS, SETTINGS_ID, type Language, type Settings } from '@memorial/core';
+import { localValue } from './local-values';
+import type { RecordEditor } from './record-editor';
+import type { RecordStore, StoreState } from './record-store';
+
+export type SyncedSettings = Settings & { language: Language };
+
+export const LARGE_TEXT = localValue('largeText', false);
+
+/** The settings changed here since they last synced. The others are defaults, which must not overwrite the account's. */
+export const TOUCHED_SETTINGS = localValue<(keyof SyncedSettings)[]>('touchedSettings', []);
+
+/** There is no settings record until the user changes something. */
+export function settingsIn({ records }: StoreState, phoneLanguage: Language): SyncedSettings {
+  return records.settings[0] ?? { ...DEFAULT_SETTINGS, language: phoneLanguage };
+}
+
+export async function saveSettings(
+  { store, editor, phoneLanguage }: { store: RecordStore; editor: RecordEditor; phoneLanguage: Language },
+  change: Partial<SyncedSettings>,
+): Promise<void> {
+  const keys = Object.keys(change) as (keyof SyncedSettings)[];
+  await store.writeLocal(TOUCHED_SETTINGS, (touched) => [...new Set([...touched, ...keys])]);
+  await editor.save({
+    kind: 'settings',
+    id: SETTINGS_ID,
+    fields: change,
+    defaults: { ...DEFAULT_SETTINGS, language: phoneLanguage },
+  });
+}

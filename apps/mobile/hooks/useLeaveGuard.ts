@@ -1,0 +1,21 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@/context/dialog';
+
+/** Asks before a changed form is left. Call the returned function just before leaving it on purpose. */
+export function useLeaveGuard(changed: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const released = useRef(false);
+
+  usePreventRemove(changed, async ({ data }) => {
+    if (released.current || (await confirm({ ...t('common.discard', { returnObjects: true }), destructive: true }))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    released.current = true;
+  };
+}
