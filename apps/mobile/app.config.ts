@@ -5,7 +5,8 @@ const APP_ID = process.env.APP_ID ?? 'jp.example.memorialreminder';
 
 const PERMISSION_TEXT = {
   en: {
-    NSCameraUsageDescription: 'The camera takes portraits, scans the QR code from your funeral company, and enlarges small print.',
+    NSCameraUsageDescription:
+      'The camera takes portraits, scans the QR code from your funeral company, and enlarges small print.',
     NSPhotoLibraryUsageDescription: 'You can choose a photo of the person from your library.',
   },
   ja: {

@@ -20,7 +20,11 @@ void SplashScreen.preventAutoHideAsync();
 
 type Opening = 'opening' | 'open' | 'failed';
 
-const tryOpening = (): Promise<Opening> => openRecords().then(() => 'open', () => 'failed');
+const tryOpening = (): Promise<Opening> =>
+  openRecords().then(
+    () => 'open',
+    () => 'failed',
+  );
 
 export function Root(): ReactElement {
   const { t } = useTranslation();

@@ -24,7 +24,9 @@ export interface OpenDialog extends Question {
 export const dialogs = createStore<{ open: OpenDialog[] }>(() => ({ open: [] }));
 
 /** Resolves to the chosen value, or to nothing when the dialog is dismissed. */
-export function choose<Value extends string>(question: Question & { choices: Choice<Value>[] }): Promise<Value | undefined> {
+export function choose<Value extends string>(
+  question: Question & { choices: Choice<Value>[] },
+): Promise<Value | undefined> {
   return new Promise((resolve) => {
     const dialog: OpenDialog = {
       cancel: i18n.t('common.cancel'),
@@ -38,7 +40,11 @@ export function choose<Value extends string>(question: Question & { choices: Cho
   });
 }
 
-export async function confirm({ confirm: label, destructive, ...question }: Question & { confirm: string; destructive?: boolean }): Promise<boolean> {
+export async function confirm({
+  confirm: label,
+  destructive,
+  ...question
+}: Question & { confirm: string; destructive?: boolean }): Promise<boolean> {
   const look = destructive ? 'danger' : 'filled';
   return (await choose({ ...question, choices: [{ value: 'yes', label, look }] })) === 'yes';
 }

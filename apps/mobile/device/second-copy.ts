@@ -11,7 +11,10 @@ function folder(): Directory {
 
 /** One file a key, in the documents folder, which the OS never purges and includes in its backups. */
 export const secondCopy: KeyValueStorage = {
-  getAllKeys: async () => folder().list().map(({ name }) => name),
+  getAllKeys: async () =>
+    folder()
+      .list()
+      .map(({ name }) => name),
   async multiGet(keys) {
     const directory = folder();
     return Promise.all(keys.map(async (key) => [key, await new File(directory, key).text()] as const));

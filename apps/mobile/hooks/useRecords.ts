@@ -8,5 +8,7 @@ export function useRecords<Kind extends RecordKind>(kind: Kind): LiveRecord<Kind
 
 /** Nothing once the record is deleted, which a sync can do at any moment. */
 export function useRecord<Kind extends RecordKind>(kind: Kind, id?: string | null): LiveRecord<Kind> | undefined {
-  return useStore(store.state, ({ records }) => (records[kind] as LiveRecord<Kind>[]).find((record) => record.id === id));
+  return useStore(store.state, ({ records }) =>
+    (records[kind] as LiveRecord<Kind>[]).find((record) => record.id === id),
+  );
 }

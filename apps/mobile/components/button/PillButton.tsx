@@ -26,7 +26,16 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function PillButton({ label, spokenLabel, onPress, look = 'filled', icon, busy, disabled, style }: Props): ReactElement {
+export function PillButton({
+  label,
+  spokenLabel,
+  onPress,
+  look = 'filled',
+  icon,
+  busy,
+  disabled,
+  style,
+}: Props): ReactElement {
   const tone = disabled ? 'disabled' : LOOKS[look].tone;
   return (
     <Tappable
@@ -40,7 +49,11 @@ export function PillButton({ label, spokenLabel, onPress, look = 'filled', icon,
         style,
       ]}
     >
-      {busy ? <ActivityIndicator color={colors[tone]} aria-hidden /> : icon && <Icon name={icon} size={20} color={tone} />}
+      {busy ? (
+        <ActivityIndicator color={colors[tone]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={20} color={tone} />
+      )}
       <Words type="strong" tone={tone} center>
         {label}
       </Words>

@@ -34,10 +34,25 @@ const PATHS = {
 
 export type IconName = keyof typeof PATHS;
 
-export function Icon({ name, size = 24, color = 'body' }: { name: IconName; size?: number; color?: ColorName }): ReactElement {
+export function Icon({
+  name,
+  size = 24,
+  color = 'body',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
-      <Path d={PATHS[name]} fill="none" stroke={colors[color]} strokeWidth={1.7} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={PATHS[name]}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={1.7}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }

@@ -16,7 +16,15 @@ export interface PillInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function PillInput({ label, error, hint, accessory, secureTextEntry, onBlur, ...props }: PillInputProps): ReactElement {
+export function PillInput({
+  label,
+  error,
+  hint,
+  accessory,
+  secureTextEntry,
+  onBlur,
+  ...props
+}: PillInputProps): ReactElement {
   const { t } = useTranslation();
   const typeStyle = useTypeStyle('input');
   const [focused, setFocused] = useState(false);
@@ -25,7 +33,9 @@ export function PillInput({ label, error, hint, accessory, secureTextEntry, onBl
   return (
     <View style={tw`gap-1`}>
       <Words tone="secondary">{label}</Words>
-      <View style={[tw`flex-row items-center rounded-[25px] border border-${border} bg-deep pr-1`, focused && glow.soft]}>
+      <View
+        style={[tw`flex-row items-center rounded-[25px] border border-${border} bg-deep pr-1`, focused && glow.soft]}
+      >
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}

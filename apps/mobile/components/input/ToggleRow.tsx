@@ -28,16 +28,24 @@ export function ToggleRow({ label, detail, value, onChange, role = 'switch' }: P
     >
       <View style={tw`flex-1`}>
         <Words>{label}</Words>
-        {detail ? <Words type="small" tone="secondary">{detail}</Words> : null}
+        {detail ? (
+          <Words type="small" tone="secondary">
+            {detail}
+          </Words>
+        ) : null}
       </View>
       {isSwitch ? (
         <View style={[tw`h-8 w-14 justify-center rounded-full border px-0.5`, fill, value && tw`items-end`]}>
-          <View style={tw`h-6.5 w-6.5 items-center justify-center rounded-full ${value ? 'bg-heading' : 'bg-disabled'}`}>
+          <View
+            style={tw`h-6.5 w-6.5 items-center justify-center rounded-full ${value ? 'bg-heading' : 'bg-disabled'}`}
+          >
             {value && <Icon name="check" size={18} color="accent" />}
           </View>
         </View>
       ) : (
-        <View style={[tw`h-8 w-8 items-center justify-center rounded-lg border`, fill]}>{value && <Icon name="check" />}</View>
+        <View style={[tw`h-8 w-8 items-center justify-center rounded-lg border`, fill]}>
+          {value && <Icon name="check" />}
+        </View>
       )}
     </Tappable>
   );

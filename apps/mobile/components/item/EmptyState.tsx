@@ -22,7 +22,11 @@ export function EmptyState({ icon, title, message, children }: Props): ReactElem
       <Words type="heading" center>
         {title}
       </Words>
-      {message ? <Words tone="secondary" center>{message}</Words> : null}
+      {message ? (
+        <Words tone="secondary" center>
+          {message}
+        </Words>
+      ) : null}
       {children}
     </Panel>
   );

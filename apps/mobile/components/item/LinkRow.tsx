@@ -6,12 +6,24 @@ import { Words } from '@/components/text/Words';
 import { tw } from '@/constants/theme';
 
 /** A row in a panel that leads to another screen. */
-export function LinkRow({ label, detail, onPress }: { label: string; detail?: string; onPress(): unknown }): ReactElement {
+export function LinkRow({
+  label,
+  detail,
+  onPress,
+}: {
+  label: string;
+  detail?: string;
+  onPress(): unknown;
+}): ReactElement {
   return (
     <Tappable onPress={onPress} style={tw`flex-row items-center gap-3`}>
       <View style={tw`flex-1`}>
         <Words type="strong">{label}</Words>
-        {detail ? <Words type="small" tone="secondary">{detail}</Words> : null}
+        {detail ? (
+          <Words type="small" tone="secondary">
+            {detail}
+          </Words>
+        ) : null}
       </View>
       <Icon name="forward" size={20} color="link" />
     </Tappable>

@@ -28,7 +28,10 @@ export function Screen({ title, actions, scroll = true, children }: Props): Reac
   return (
     <View style={tw`flex-1`} role="main">
       <Backdrop />
-      <KeyboardAvoidingView behavior="padding" style={[tw`w-full max-w-[600px] flex-1 self-center`, { paddingTop: top + 10 }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[tw`w-full max-w-[600px] flex-1 self-center`, { paddingTop: top + 10 }]}
+      >
         <HeaderPill title={title} actions={actions} />
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={[tw`gap-4`, padding]}>

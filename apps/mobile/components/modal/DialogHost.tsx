@@ -19,7 +19,11 @@ export function DialogHost(): ReactElement | null {
           <Words type="heading" role="heading" center>
             {title}
           </Words>
-          {message ? <Words tone="secondary" center style={tw`pb-2`}>{message}</Words> : null}
+          {message ? (
+            <Words tone="secondary" center style={tw`pb-2`}>
+              {message}
+            </Words>
+          ) : null}
           {choices.map(({ value, label, look }) => (
             <PillButton key={value} label={label} look={look} onPress={() => answer(value)} />
           ))}

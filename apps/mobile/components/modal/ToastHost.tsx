@@ -10,7 +10,10 @@ function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
   if (!isVisible) return null;
   const tone = type === 'error' ? 'error' : 'good';
   return (
-    <View role="status" style={tw`mx-4 max-w-[560px] flex-row items-center gap-2.5 rounded-2xl border border-${tone} bg-raised px-4 py-3`}>
+    <View
+      role="status"
+      style={tw`mx-4 max-w-[560px] flex-row items-center gap-2.5 rounded-2xl border border-${tone} bg-raised px-4 py-3`}
+    >
       <Icon name={type === 'error' ? 'alert' : 'check'} color={tone} />
       <Words>{text1}</Words>
     </View>

@@ -9,7 +9,13 @@ import { CountBadge } from '@/components/item/CountBadge';
 import { Words } from '@/components/text/Words';
 import { glow, tw } from '@/constants/theme';
 
-const ICONS: Record<TabName, IconName> = { Home: 'home', FamilyTree: 'tree', Coupons: 'coupon', Magnifier: 'magnifier', Club: 'card' };
+const ICONS: Record<TabName, IconName> = {
+  Home: 'home',
+  FamilyTree: 'tree',
+  Coupons: 'coupon',
+  Magnifier: 'magnifier',
+  Club: 'card',
+};
 
 export function FloatingTabs({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -18,9 +24,15 @@ export function FloatingTabs({ state, descriptors, navigation, insets }: BottomT
     <View
       role="navigation"
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      style={[tw`absolute inset-x-0 bottom-0 items-center px-1.5`, { paddingBottom: Math.max(insets.bottom, 10), pointerEvents: 'box-none' }]}
+      style={[
+        tw`absolute inset-x-0 bottom-0 items-center px-1.5`,
+        { paddingBottom: Math.max(insets.bottom, 10), pointerEvents: 'box-none' },
+      ]}
     >
-      <View role="tablist" style={[tw`w-full max-w-[572px] flex-row rounded-[36px] border border-accent bg-bar px-2 py-1.5`, glow.soft]}>
+      <View
+        role="tablist"
+        style={[tw`w-full max-w-[572px] flex-row rounded-[36px] border border-accent bg-bar px-2 py-1.5`, glow.soft]}
+      >
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
           const tone = selected ? 'link' : 'secondary';
@@ -36,7 +48,12 @@ export function FloatingTabs({ state, descriptors, navigation, insets }: BottomT
               // Only a label of two words can wrap, so only its tab gives way on a narrow phone.
               style={[tw`grow items-center px-0.5`, label.includes(' ') && tw`shrink`]}
             >
-              <View style={[tw`h-10 w-10 items-center justify-center rounded-full`, selected && tw`border border-accent bg-chip`]}>
+              <View
+                style={[
+                  tw`h-10 w-10 items-center justify-center rounded-full`,
+                  selected && tw`border border-accent bg-chip`,
+                ]}
+              >
                 <Icon name={ICONS[name as TabName]} color={tone} />
                 <CountBadge count={count} />
               </View>

@@ -5,6 +5,9 @@ type InJapanese<English> = {
     : InJapanese<English[Key]>;
 };
 
-export function defineText<English>(en: English, ja: NoInfer<InJapanese<English>>): { en: English; ja: InJapanese<English> } {
+export function defineText<English>(
+  en: English,
+  ja: NoInfer<InJapanese<English>>,
+): { en: English; ja: InJapanese<English> } {
   return { en, ja };
 }

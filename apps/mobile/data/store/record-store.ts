@@ -105,7 +105,9 @@ export function createRecordStore({ storage, secondCopy, reportFault }: StorePar
       inTurn(async () => {
         const writes = plan(entries);
         if (!writes.length) return;
-        await persist(() => twin.write(writes.map(({ kind, ...entry }) => [recordKey(kind, entry.record.id), encodeRow(entry)])));
+        await persist(() =>
+          twin.write(writes.map(({ kind, ...entry }) => [recordKey(kind, entry.record.id), encodeRow(entry)])),
+        );
         for (const { kind, ...entry } of writes) remember(kind, entry);
         publish();
       }),

@@ -21,10 +21,17 @@ export interface TwinStorage {
  * AsyncStorage can come up empty after a failed open, on both systems. So every row is also written to a second
  * copy, which fills in whatever the first lacks.
  */
-export function createTwinStorage(first: KeyValueStorage, second: KeyValueStorage, reportFault: FaultReporter): TwinStorage {
+export function createTwinStorage(
+  first: KeyValueStorage,
+  second: KeyValueStorage,
+  reportFault: FaultReporter,
+): TwinStorage {
   const onSecondFailed = (error: unknown): void => reportFault('second-copy-failed', error);
 
-  async function read(storage: KeyValueStorage, keys: string[]): Promise<{ rows: Row[]; good: [string, string][]; bad: [string, string][] }> {
+  async function read(
+    storage: KeyValueStorage,
+    keys: string[],
+  ): Promise<{ rows: Row[]; good: [string, string][]; bad: [string, string][] }> {
     const found = { rows: [] as Row[], good: [] as [string, string][], bad: [] as [string, string][] };
     for (const [key, text] of keys.length ? await storage.multiGet(keys) : []) {
       const row = decodeRow(key, text ?? '');
@@ -46,7 +53,10 @@ export function createTwinStorage(first: KeyValueStorage, second: KeyValueStorag
     const [firstKeys, secondKeys] = await Promise.all([first.getAllKeys(), second.getAllKeys()]);
     const main = await read(first, firstKeys.filter(isStoreKey));
     const inFirst = new Set(main.good.map(([key]) => key));
-    const spare = await read(second, secondKeys.filter((key) => isStoreKey(key) && !inFirst.has(key)));
+    const spare = await read(
+      second,
+      secondKeys.filter((key) => isStoreKey(key) && !inFirst.has(key)),
+    );
 
     await setAside(first, main.bad);
     await setAside(second, spare.bad);

@@ -1,0 +1,16 @@
+import { createApiClient, failureCode } from '@/data/api/client';
+import { session } from './session';
+import { i18n } from './translation';
+
+/** Empty in the browser build that the backend serves itself. */
+export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+export const api = createApiClient({
+  baseUrl: API_URL,
+  token: () => session.getState().token,
+  onTokenRefused: () => session.setState({ token: undefined, profile: undefined }),
+});
+
+/** What to say of a failed call that the screen has no better words for. */
+export const describeCallFailure = (error: unknown): string =>
+  i18n.t(failureCode(error) === 'offline' ? 'common.connectionNeeded' : 'common.serverTrouble');

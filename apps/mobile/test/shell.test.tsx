@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { Root } from '@/app/Root';
+import * as text from '@/constants/text';
+import { changeSettings, store } from '@/context/records';
+import { LARGE_TEXT } from '@/data/store/settings';
+import { launchApp, tap } from './support/app';
+
+const flatten = (tree: object, path = ''): [string, string][] =>
+  Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[path + key, value]] : flatten(value, `${path}${key}.`),
+  );
+const slots = (sentence: string) => [...new Set(sentence.match(/{{\w+}}/g))].sort();
+
+describe.each(Object.entries(text))('the %s text', (_feature, { en, ja }) => {
+  it('has the same keys and slots in both languages', () => {
+    const shape = (tree: object) =>
+      Object.fromEntries(
+        flatten(tree)
+          .filter(([key]) => !key.endsWith('_one'))
+          .map(([key, value]) => [key, slots(value)]),
+      );
+    expect(shape(ja)).toEqual(shape(en));
+  });
+
+  it('is calm and neutral between sects', () => {
+    const sentences = [...flatten(en), ...flatten(ja)].map(([, sentence]) => sentence);
+    expect(sentences.filter((sentence) => /[!！]|冥福|追善|\p{Emoji_Presentation}/u.test(sentence))).toEqual([]);
+  });
+});
+
+it('follows the language and large-text settings at once', async () => {
+  await launchApp();
+  const size = (label: string) => StyleSheet.flatten(screen.getByText(label).props.style).fontSize;
+  const standard = size('Coupons');
+
+  await act(() => changeSettings({ language: 'ja' }));
+  await act(() => store.writeLocal(LARGE_TEXT, true));
+
+  expect(size('クーポン')).toBeCloseTo(standard * 1.3);
+});
+
+it('says so when the records cannot be read, and opens them on a second try', async () => {
+  store.state.setState({ opened: false });
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('locked'));
+  render(<Root />);
+
+  expect(await screen.findByText('Your records could not be opened')).toBeOnTheScreen();
+  await tap('Try again');
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
