@@ -1,0 +1,86 @@
+CREATE SEQUENCE "public"."member_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10000001 CACHE 1;--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"email_confirmed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_secrets" (
+	"secret_hash" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"member_no" text DEFAULT nextval('member_numbers')::text NOT NULL,
+	"full_name" text NOT NULL,
+	"reading" text NOT NULL,
+	"phone" text NOT NULL,
+	"birth_date" date NOT NULL,
+	"consent_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	CONSTRAINT "members_member_no_unique" UNIQUE("member_no"),
+	CONSTRAINT "members_status" CHECK ("members"."status" in ('active', 'suspended'))
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"phone_name" text,
+	"push_token" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"account_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	"unused_since" timestamp (3) with time zone,
+	CONSTRAINT "photos_account_id_id_pk" PRIMARY KEY("account_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"account_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted" boolean NOT NULL,
+	"data" jsonb NOT NULL,
+	"deceased_id" text GENERATED ALWAYS AS (data ->> 'deceasedId') STORED,
+	"future_stamp" text,
+	CONSTRAINT "records_account_id_kind_id_pk" PRIMARY KEY("account_id","kind","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_marks" (
+	"account_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"mark" text NOT NULL,
+	CONSTRAINT "sync_marks_account_id_seq_pk" PRIMARY KEY("account_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "mailed_secrets" ADD CONSTRAINT "mailed_secrets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "mailed_secrets_account" ON "mailed_secrets" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "records_in_order" ON "records" USING btree ("account_id","seq");--> statement-breakpoint
+CREATE INDEX "records_of_person" ON "records" USING btree ("account_id","deceased_id") WHERE "records"."deceased_id" is not null;

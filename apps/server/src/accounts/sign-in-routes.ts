@@ -1,0 +1,61 @@
+import { loginBodySchema, registerBodySchema, sessionAnswerSchema } from '@memorial/core';
+import { and, eq } from 'drizzle-orm';
+import { sessionOf } from '../http/access';
+import { ApiError } from '../http/errors';
+import type { Routes } from '../http/routes';
+import { throttle } from '../http/throttle';
+import { TRIES_PER_NETWORK_ADDRESS } from './limits';
+import { checkPassword, hashPassword } from './passwords';
+import { checkBirthDate, readProfile } from './profile';
+import { openSession } from './sessions';
+import { accounts, members, sessions } from './tables';
+
+const wrongCredentials = (): ApiError => new ApiError('wrong_credentials', 'The e-mail address or password is wrong.');
+
+export const signInRoutes: Routes = (app, { db }) => {
+  app.post(
+    '/auth/register',
+    { config: { access: 'public' }, schema: { body: registerBodySchema, response: { 201: sessionAnswerSchema } } },
+    async ({ body, ip }, reply) => {
+      const { email, fullName, reading, phone, birthDate } = body;
+      checkBirthDate(birthDate);
+      await throttle(db, TRIES_PER_NETWORK_ADDRESS, ip);
+      const passwordHash = await hashPassword(body.password);
+      const answer = await db.transaction(async (tx) => {
+        const [account] = await tx
+          .insert(accounts)
+          .values({ email, passwordHash, language: body.language ?? undefined })
+          .onConflictDoNothing()
+          .returning({ id: accounts.id });
+        if (!account) {
+          throw new ApiError('email_taken', 'This e-mail address already has an account.', { field: 'email' });
+        }
+        await tx.insert(members).values({ accountId: account.id, fullName, reading, phone, birthDate });
+        return { token: await openSession(tx, account.id, body.phoneName), ...(await readProfile(tx, account.id)) };
+      });
+      return reply.code(201).send(answer);
+    },
+  );
+
+  app.post(
+    '/auth/login',
+    { config: { access: 'public' }, schema: { body: loginBodySchema, response: { 200: sessionAnswerSchema } } },
+    async ({ body: { email, password, phoneName }, ip }) => {
+      await throttle(db, TRIES_PER_NETWORK_ADDRESS, ip);
+      const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
+      if (!(await checkPassword(db, account ?? { email }, password)) || !account) throw wrongCredentials();
+      return db.transaction(async (tx) => {
+        // A reset that lands while the password is being checked must not leave this sign-in standing.
+        const unchanged = and(eq(accounts.id, account.id), eq(accounts.passwordHash, account.passwordHash));
+        const [held] = await tx.select({ id: accounts.id }).from(accounts).where(unchanged).for('share');
+        if (!held) throw wrongCredentials();
+        return { token: await openSession(tx, account.id, phoneName), ...(await readProfile(tx, account.id)) };
+      });
+    },
+  );
+
+  app.post('/auth/logout', async (request, reply) => {
+    await db.delete(sessions).where(eq(sessions.id, sessionOf(request).id));
+    return reply.code(204).send();
+  });
+};

@@ -1,0 +1,71 @@
+import { LANGUAGES } from '@memorial/core';
+import { sql } from 'drizzle-orm';
+import { check, date, index, pgSequence, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../db/columns';
+
+export const accounts = pgTable('accounts', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  passwordHash: text('password_hash').notNull(),
+  /** The language of mail. It follows the synced settings. */
+  language: text('language', { enum: LANGUAGES }).notNull().default('en'),
+  emailConfirmedAt: instant('email_confirmed_at'),
+  createdAt: instant('created_at').notNull().defaultNow(),
+});
+
+/** The column that ties a row to its account, and removes the row with it. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle's builder type is inferred.
+export const ownedByAccount = () =>
+  uuid('account_id')
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' });
+
+export const memberNumbers = pgSequence('member_numbers', { startWith: 10_000_001 });
+
+export const members = pgTable(
+  'members',
+  {
+    accountId: ownedByAccount().primaryKey(),
+    memberNo: text('member_no')
+      .notNull()
+      .unique()
+      .default(sql`nextval('member_numbers')::text`),
+    fullName: text('full_name').notNull(),
+    reading: text('reading').notNull(),
+    phone: text('phone').notNull(),
+    birthDate: date('birth_date').notNull(),
+    consentAt: instant('consent_at').notNull().defaultNow(),
+    status: text('status', { enum: ['active', 'suspended'] })
+      .notNull()
+      .default('active'),
+  },
+  // Staff set the status by hand.
+  (table) => [check('members_status', sql`${table.status} in ('active', 'suspended')`)],
+);
+
+/** One row for each signed-in phone. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    accountId: ownedByAccount(),
+    tokenHash: text('token_hash').notNull().unique(),
+    phoneName: text('phone_name'),
+    pushToken: text('push_token'),
+    createdAt: instant('created_at').notNull().defaultNow(),
+    lastSeenAt: instant('last_seen_at').notNull().defaultNow(),
+  },
+  (table) => [index('sessions_account').on(table.accountId)],
+);
+
+/** Confirmation links and reset codes that have been mailed. */
+export const mailedSecrets = pgTable(
+  'mailed_secrets',
+  {
+    secretHash: text('secret_hash').primaryKey(),
+    accountId: ownedByAccount(),
+    purpose: text('purpose', { enum: ['confirm', 'reset'] }).notNull(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [index('mailed_secrets_account').on(table.accountId)],
+);

@@ -1,0 +1,22 @@
+import { accountRoutes } from './accounts/routes';
+import type { ServerContext } from './context';
+import { createApp } from './http/create-app';
+import { healthRoutes } from './http/health';
+import type { App, Routes } from './http/routes';
+import { webRoutes } from './http/web';
+import { syncRoutes } from './sync/routes';
+
+// prettier-ignore
+const FEATURES: Routes[] = [
+  accountRoutes,
+  healthRoutes,
+  syncRoutes,
+  webRoutes,
+];
+
+export async function buildApp(context: ServerContext): Promise<App> {
+  const app = await createApp(context);
+  // Each feature has a scope of its own, so its body parsers and hooks reach no other.
+  for (const routes of FEATURES) await app.register(async (scope) => routes(scope.withTypeProvider(), context));
+  return app;
+}

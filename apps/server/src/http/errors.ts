@@ -1,0 +1,43 @@
+import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '@memorial/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { summariseError } from '../logger';
+
+/** A refusal. Throw it from a route; its message goes to the caller and never to the log. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: { field?: string; retryAfterSeconds?: number } = {},
+  ) {
+    super(message);
+  }
+}
+
+// Connection faults of the network, and PostgreSQL's classes for the same and for a shutdown.
+const DATABASE_AWAY = /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300)/;
+
+function asRefusal(error: FastifyError, bodyLimit: number): ApiError {
+  if (error instanceof ApiError) return error;
+  const issue = error.validation?.[0];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
+    return new ApiError('invalid_request', `${field ?? error.validationContext}: ${issue.message}`, { field });
+  }
+  const status = error.statusCode ?? 500;
+  if (status === 404 || status === 403) return new ApiError('not_found', 'There is nothing at this address.');
+  if (status === 413) return new ApiError('too_large', `The request is larger than ${bodyLimit / 1024} KB.`);
+  if (status === 415) return new ApiError('unsupported_type', 'This Content-Type is not accepted here.');
+  if (status < 500) return new ApiError('invalid_request', 'The request could not be read.');
+  const { code, cause } = summariseError(error);
+  return DATABASE_AWAY.test(cause?.code ?? code ?? '')
+    ? new ApiError('unavailable', 'The server is unavailable. Please try again shortly.')
+    : new ApiError('internal', 'Something went wrong on the server. Please try again.');
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, details } = asRefusal(error, request.routeOptions.bodyLimit);
+  if (ERROR_STATUS[code] >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  const body: ErrorBody = { error: { code, message, field: details.field } };
+  void reply.code(ERROR_STATUS[code]).type('application/json').send(JSON.stringify(body));
+}

@@ -1,0 +1,38 @@
+import type { PushAnswer, PushBody } from '@memorial/core';
+import { eq } from 'drizzle-orm';
+import { lockAccount } from '../accounts/lock';
+import { accounts } from '../accounts/tables';
+import type { Database } from '../db/database';
+import { notSignedIn } from '../http/access';
+import { acceptRecords, type RecordChange } from './accept';
+import { formatCursor, readHead, readPosition } from './cursor';
+import { readBatch } from './read-batch';
+import { writeRecords } from './store';
+
+/** What other features keep in step with the records. It runs in the upload's transaction, after the write. */
+async function followChanges(tx: Database, accountId: string, changes: RecordChange[]): Promise<void> {
+  for (const { record } of changes) {
+    if ('language' in record)
+      await tx.update(accounts).set({ language: record.language }).where(eq(accounts.id, accountId));
+  }
+}
+
+export async function push(db: Database, accountId: string, body: PushBody, since?: string): Promise<PushAnswer> {
+  const batch = readBatch(body.records, new Date());
+  return db.transaction(async (tx) => {
+    if (!(await lockAccount(tx, accountId))) throw notSignedIn();
+    const now = new Date();
+    const oldHead = await readHead(tx, accountId);
+    const position = await readPosition(tx, accountId, oldHead, since);
+    const { changes, rejected } = await acceptRecords(tx, accountId, batch.sent, now);
+    const head = await writeRecords(tx, accountId, oldHead, changes);
+    const altered = changes.filter(({ record, previous }) => record !== previous);
+    if (altered.length > 0) await followChanges(tx, accountId, altered);
+    return {
+      rejected: [...batch.rejected, ...rejected],
+      // A cursor that cannot be honoured goes back as it came, so that the next pull answers `reset`.
+      cursor: since && position === undefined ? since : formatCursor(position ?? 0, head),
+      serverTime: now.toISOString(),
+    };
+  });
+}
