@@ -4,12 +4,14 @@ import { createApp } from './http/create-app';
 import { healthRoutes } from './http/health';
 import type { App, Routes } from './http/routes';
 import { webRoutes } from './http/web';
+import { mediaRoutes } from './media/routes';
 import { syncRoutes } from './sync/routes';
 
 // prettier-ignore
 const FEATURES: Routes[] = [
   accountRoutes,
   healthRoutes,
+  mediaRoutes,
   syncRoutes,
   webRoutes,
 ];

@@ -1,10 +1,16 @@
+import { confirmationMailJob, resetMailJob, sweepSecretsJob } from './accounts/mail-jobs';
 import type { ServerContext } from './context';
 import { sweepThrottlesJob } from './http/throttle';
 import { createBoss, type Job } from './jobs';
 import { summariseError } from './logger';
+import { sweepPhotosJob } from './media/sweep';
 
 // prettier-ignore
 export const JOBS: readonly Job[] = [
+  confirmationMailJob,
+  resetMailJob,
+  sweepPhotosJob,
+  sweepSecretsJob,
   sweepThrottlesJob,
 ];
 
@@ -19,15 +25,21 @@ export async function startWorker(context: ServerContext): Promise<{ stop(): Pro
   await boss.start();
 
   for (const job of JOBS) {
-    await boss.work<object>(job.name, { pollingIntervalSeconds: POLL_SECONDS }, async (batch) => {
-      try {
-        for (const { data } of batch) await job.run(context, data, stopping.signal);
-      } catch (err) {
-        log.error({ err, job: job.name }, 'job failed');
-        // pg-boss stores what is thrown.
-        throw summariseError(err);
-      }
-    });
+    const worker: string = await boss.work<object>(
+      job.name,
+      { pollingIntervalSeconds: POLL_SECONDS },
+      async (batch) => {
+        try {
+          for (const { data } of batch) await job.run(context, data, stopping.signal);
+          // Look for the next job at once, not after the polling pause.
+          boss.notifyWorker(worker);
+        } catch (err) {
+          log.error({ err, job: job.name }, 'job failed');
+          // pg-boss stores what is thrown.
+          throw summariseError(err);
+        }
+      },
+    );
   }
 
   return {

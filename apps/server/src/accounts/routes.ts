@@ -1,6 +1,12 @@
 import type { Routes } from '../http/routes';
+import { confirmationRoutes } from './confirmation-routes';
+import { passwordRoutes } from './password-routes';
+import { phoneRoutes } from './phone-routes';
+import { profileRoutes } from './profile-routes';
 import { signInRoutes } from './sign-in-routes';
 
 export const accountRoutes: Routes = async (app, context) => {
-  for (const routes of [signInRoutes]) await routes(app, context);
+  for (const routes of [signInRoutes, profileRoutes, passwordRoutes, confirmationRoutes, phoneRoutes]) {
+    await routes(app, context);
+  }
 };

@@ -1,6 +1,8 @@
+import type { SessionAnswer } from '@memorial/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { randomToken, sha256 } from '../secrets';
+import { readProfile } from './profile';
 import { sessions } from './tables';
 
 export interface Session {
@@ -8,11 +10,11 @@ export interface Session {
   accountId: string;
 }
 
-/** Returns the token, of which only a hash is kept. It never lapses: the app may go unopened for a year. */
-export async function openSession(db: Database, accountId: string, phoneName?: string | null): Promise<string> {
+/** Only a hash of the token is kept. It never lapses: the app may go unopened for a year. */
+export async function answerSignIn(db: Database, accountId: string, phoneName?: string | null): Promise<SessionAnswer> {
   const token = randomToken();
   await db.insert(sessions).values({ accountId, tokenHash: sha256(token), phoneName: phoneName || null });
-  return token;
+  return { token, ...(await readProfile(db, accountId)) };
 }
 
 export async function findSession(db: Database, token: string): Promise<Session | undefined> {

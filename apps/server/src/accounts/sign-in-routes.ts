@@ -5,14 +5,15 @@ import { ApiError } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { throttle } from '../http/throttle';
 import { TRIES_PER_NETWORK_ADDRESS } from './limits';
+import { confirmationMailJob } from './mail-jobs';
 import { checkPassword, hashPassword } from './passwords';
-import { checkBirthDate, readProfile } from './profile';
-import { openSession } from './sessions';
+import { checkBirthDate } from './profile';
+import { answerSignIn } from './sessions';
 import { accounts, members, sessions } from './tables';
 
 const wrongCredentials = (): ApiError => new ApiError('wrong_credentials', 'The e-mail address or password is wrong.');
 
-export const signInRoutes: Routes = (app, { db }) => {
+export const signInRoutes: Routes = (app, { db, boss }) => {
   app.post(
     '/auth/register',
     { config: { access: 'public' }, schema: { body: registerBodySchema, response: { 201: sessionAnswerSchema } } },
@@ -31,8 +32,9 @@ export const signInRoutes: Routes = (app, { db }) => {
           throw new ApiError('email_taken', 'This e-mail address already has an account.', { field: 'email' });
         }
         await tx.insert(members).values({ accountId: account.id, fullName, reading, phone, birthDate });
-        return { token: await openSession(tx, account.id, body.phoneName), ...(await readProfile(tx, account.id)) };
+        return answerSignIn(tx, account.id, body.phoneName);
       });
+      await boss.send(confirmationMailJob.name, { accountId: answer.account.id });
       return reply.code(201).send(answer);
     },
   );
@@ -49,7 +51,7 @@ export const signInRoutes: Routes = (app, { db }) => {
         const unchanged = and(eq(accounts.id, account.id), eq(accounts.passwordHash, account.passwordHash));
         const [held] = await tx.select({ id: accounts.id }).from(accounts).where(unchanged).for('share');
         if (!held) throw wrongCredentials();
-        return { token: await openSession(tx, account.id, phoneName), ...(await readProfile(tx, account.id)) };
+        return answerSignIn(tx, account.id, phoneName);
       });
     },
   );

@@ -1,0 +1,35 @@
+import { LANGUAGES } from '@memorial/core';
+import { z } from 'zod';
+import { sessionOf } from '../http/access';
+import { sendPage } from '../http/page';
+import type { Routes } from '../http/routes';
+import { throttle } from '../http/throttle';
+import { sha256 } from '../secrets';
+import { TRIES_PER_EMAIL } from './limits';
+import { confirmationMailJob } from './mail-jobs';
+import { confirmEmail, ownerOfSecret } from './mailed-secrets';
+import { readProfile } from './profile';
+import { WORDING } from './wording';
+
+// A link that a mail program has mangled still gets a page, not JSON.
+const linkSchema = z.object({ token: z.string().catch(''), language: z.enum(LANGUAGES).catch('ja') });
+
+export const confirmationRoutes: Routes = (app, { db, boss }) => {
+  app.post('/account/confirmation', async (request, reply) => {
+    const { account } = await readProfile(db, sessionOf(request).accountId);
+    await throttle(db, TRIES_PER_EMAIL.confirmationMail, account.email);
+    await boss.send(confirmationMailJob.name, { accountId: account.id });
+    return reply.code(204).send();
+  });
+
+  app.get(
+    '/auth/confirm',
+    { config: { access: 'public' }, exposeHeadRoute: false, schema: { querystring: linkSchema } },
+    async ({ query: { token, language } }, reply) => {
+      const accountId = await ownerOfSecret(db, 'confirm', sha256(token));
+      if (accountId) await confirmEmail(db, accountId);
+      const { title, text } = WORDING[language][accountId ? 'confirmed' : 'staleLink'];
+      return sendPage(reply.code(accountId ? 200 : 404), language, title, `<p>${text}</p>`);
+    },
+  );
+};

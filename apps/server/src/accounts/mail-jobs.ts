@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+import { RESET_CODE_LENGTH, RESET_CODE_MINUTES, type Language } from '@memorial/core';
+import { eq, lte, sql } from 'drizzle-orm';
+import { createTransport } from 'nodemailer';
+import type { ServerContext } from '../context';
+import type { Job } from '../jobs';
+import { smtpOptions } from '../mail/smtp-options';
+import { randomToken, sha256 } from '../secrets';
+import { hashResetCode } from './passwords';
+import { accounts, mailedSecrets } from './tables';
+import { CONFIRMATION_DAYS, WORDING } from './wording';
+
+const minutesFromNow = (minutes: number): Date => new Date(Date.now() + minutes * 60_000);
+
+async function send(
+  { config, log }: ServerContext,
+  to: string,
+  message: { subject: string; text: string },
+): Promise<void> {
+  try {
+    await createTransport(smtpOptions(config.smtpUrl, config.production)).sendMail({
+      ...message,
+      from: config.mailFrom,
+      to: { name: '', address: to },
+      headers: { 'Auto-Submitted': 'auto-generated' },
+    });
+  } catch (err) {
+    const { command, responseCode = 0 } = err as { command?: string; responseCode?: number };
+    if (command !== 'RCPT TO' || responseCode < 500) throw err;
+    log.warn({ err }, 'account mail refused for good');
+  }
+}
+
+// Secrets are made when the job runs, so that the queue never holds one. Earlier ones stay good: people ask twice
+// and then open the first message.
+
+export const confirmationMailJob: Job<{ accountId: string }> = {
+  name: 'confirmation-mail',
+  retries: 10,
+  async run(context, { accountId }) {
+    const { db, config } = context;
+    const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
+    if (!account || account.emailConfirmedAt) return;
+    const token = randomToken();
+    const expiresAt = minutesFromNow(CONFIRMATION_DAYS * 24 * 60);
+    await db.insert(mailedSecrets).values({ accountId, purpose: 'confirm', secretHash: sha256(token), expiresAt });
+    const link = `${config.publicUrl}/auth/confirm?token=${token}&language=${account.language}`;
+    await send(context, account.email, WORDING[account.language].confirmation(link));
+  },
+};
+
+export const resetMailJob: Job<{ accountId?: string; language?: Language | null }> = {
+  name: 'reset-mail',
+  retries: 5,
+  async run(context, { accountId, language }) {
+    const { db } = context;
+    const [account] = accountId ? await db.select().from(accounts).where(eq(accounts.id, accountId)) : [];
+    if (!account) return;
+    const code = `${randomInt(10 ** RESET_CODE_LENGTH)}`.padStart(RESET_CODE_LENGTH, '0');
+    await db.insert(mailedSecrets).values({
+      accountId: account.id,
+      purpose: 'reset',
+      secretHash: await hashResetCode(account.email, code),
+      expiresAt: minutesFromNow(RESET_CODE_MINUTES),
+    });
+    await send(context, account.email, WORDING[language ?? account.language].reset(code));
+  },
+};
+
+export const sweepSecretsJob: Job = {
+  name: 'sweep-secrets',
+  cron: '13 * * * *',
+  run: ({ db }) => db.delete(mailedSecrets).where(lte(mailedSecrets.expiresAt, sql`now()`)),
+};

@@ -1,0 +1,71 @@
+import {
+  changePasswordBodySchema,
+  resetConfirmBodySchema,
+  resetRequestBodySchema,
+  sessionAnswerSchema,
+} from '@memorial/core';
+import { eq } from 'drizzle-orm';
+import { notSignedIn, sessionOf } from '../http/access';
+import { ApiError } from '../http/errors';
+import type { Routes } from '../http/routes';
+import { forgetTries, throttle } from '../http/throttle';
+import { TRIES_PER_EMAIL, TRIES_PER_NETWORK_ADDRESS } from './limits';
+import { lockAccount } from './lock';
+import { resetMailJob } from './mail-jobs';
+import { confirmEmail, ownerOfSecret } from './mailed-secrets';
+import { hashPassword, hashResetCode, replacePassword, requirePassword } from './passwords';
+import { answerSignIn } from './sessions';
+import { accounts, sessions } from './tables';
+
+const invalidCode = (): ApiError =>
+  new ApiError('invalid_code', 'This code is wrong or has expired. Please ask for a new one.', { field: 'code' });
+
+export const passwordRoutes: Routes = (app, { db, boss }) => {
+  app.put('/account/password', { schema: { body: changePasswordBodySchema } }, async (request, reply) => {
+    const { id, accountId } = sessionOf(request);
+    await requirePassword(db, accountId, request.body.currentPassword, 'currentPassword');
+    const passwordHash = await hashPassword(request.body.newPassword);
+    await db.transaction(async (tx) => {
+      await lockAccount(tx, accountId);
+      // A reset may have signed this phone out meanwhile.
+      if ((await tx.$count(sessions, eq(sessions.id, id))) === 0) throw notSignedIn();
+      await replacePassword(tx, accountId, passwordHash, id);
+    });
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/auth/reset/request',
+    { config: { access: 'public' }, schema: { body: resetRequestBodySchema } },
+    async ({ body: { email, language }, ip }, reply) => {
+      await throttle(db, TRIES_PER_NETWORK_ADDRESS, ip);
+      await throttle(db, TRIES_PER_EMAIL.resetMail, email);
+      const [account] = await db.select({ id: accounts.id }).from(accounts).where(eq(accounts.email, email));
+      // Queued for an unknown address too, so that both take the same time.
+      await boss.send(resetMailJob.name, { accountId: account?.id, language });
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/reset/confirm',
+    { config: { access: 'public' }, schema: { body: resetConfirmBodySchema, response: { 200: sessionAnswerSchema } } },
+    async ({ body: { email, code, password, phoneName }, ip }) => {
+      await throttle(db, TRIES_PER_NETWORK_ADDRESS, ip);
+      await throttle(db, TRIES_PER_EMAIL.resetCode, email);
+      const codeHash = await hashResetCode(email, code);
+      const accountId = await ownerOfSecret(db, 'reset', codeHash);
+      if (!accountId) throw invalidCode();
+      const passwordHash = await hashPassword(password);
+      return db.transaction(async (tx) => {
+        await lockAccount(tx, accountId);
+        // Of two requests with one code, the second finds it spent.
+        if (!(await ownerOfSecret(tx, 'reset', codeHash))) throw invalidCode();
+        await replacePassword(tx, accountId, passwordHash);
+        await confirmEmail(tx, accountId);
+        await forgetTries(tx, [TRIES_PER_EMAIL.password, TRIES_PER_EMAIL.resetCode], email);
+        return answerSignIn(tx, accountId, phoneName);
+      });
+    },
+  );
+};

@@ -1,0 +1,35 @@
+import { deleteAccountBodySchema, memberDetailsSchema, profileSchema } from '@memorial/core';
+import { eq } from 'drizzle-orm';
+import { sessionOf } from '../http/access';
+import type { Routes } from '../http/routes';
+import { forgetTries } from '../http/throttle';
+import { deleteJobsOf } from '../jobs';
+import { TRIES_PER_EMAIL } from './limits';
+import { requirePassword } from './passwords';
+import { checkBirthDate, readProfile } from './profile';
+import { accounts, members } from './tables';
+
+export const profileRoutes: Routes = (app, { db }) => {
+  const response = { 200: profileSchema };
+
+  app.get('/account', { schema: { response } }, (request) => readProfile(db, sessionOf(request).accountId));
+
+  app.put('/account/member', { schema: { body: memberDetailsSchema, response } }, async (request) => {
+    const { accountId } = sessionOf(request);
+    checkBirthDate(request.body.birthDate);
+    await db.update(members).set(request.body).where(eq(members.accountId, accountId));
+    return readProfile(db, accountId);
+  });
+
+  app.delete('/account', { schema: { body: deleteAccountBodySchema } }, async (request, reply) => {
+    const { accountId } = sessionOf(request);
+    const email = await requirePassword(db, accountId, request.body.password, 'password');
+    await db.transaction(async (tx) => {
+      // Every other table of the member's cascades from this row.
+      await tx.delete(accounts).where(eq(accounts.id, accountId));
+      await deleteJobsOf(tx, accountId);
+      await forgetTries(tx, Object.values(TRIES_PER_EMAIL), email);
+    });
+    return reply.code(204).send();
+  });
+};

@@ -1,0 +1,62 @@
+import { RESET_CODE_MINUTES } from '@memorial/core';
+
+export const CONFIRMATION_DAYS = 30;
+
+// Anyone can have these sent to any address, so they hold nothing that a user typed.
+export const WORDING = {
+  en: {
+    confirmation: (link: string) => ({
+      subject: 'Please confirm your e-mail address',
+      text: `Thank you for joining the Memorial Reminder members' club.
+
+Please open this link within ${CONFIRMATION_DAYS} days to confirm your e-mail address:
+
+${link}
+
+If you did not join, please ignore this message.
+`,
+    }),
+    reset: (code: string) => ({
+      subject: 'Your code for a new password',
+      text: `To set a new password, enter this code in Memorial Reminder:
+
+${code}
+
+It works once, within ${RESET_CODE_MINUTES} minutes. Tell it to no one: our staff will never ask for it.
+
+If you did not ask for a code, please ignore this message. Your password stays as it is.
+`,
+    }),
+    confirmed: { title: 'Your e-mail address is confirmed', text: 'You can close this page and go back to the app.' },
+    staleLink: { title: 'This link no longer works', text: 'Please ask for a new one on the Club screen of the app.' },
+  },
+  ja: {
+    confirmation: (link: string) => ({
+      subject: 'メールアドレスのご確認',
+      text: `会員クラブにご入会いただき、ありがとうございます。
+
+${CONFIRMATION_DAYS}日以内に次のリンクを開いて、メールアドレスの確認をお願いいたします。
+
+${link}
+
+お心当たりのない場合は、このメールを破棄してください。
+`,
+    }),
+    reset: (code: string) => ({
+      subject: 'パスワード再設定の確認コード',
+      text: `パスワードを再設定するには、アプリに次の確認コードを入力してください。
+
+${code}
+
+コードは${RESET_CODE_MINUTES}分以内に一度だけ使えます。当社の担当者がコードをお尋ねすることはありません。どなたにもお伝えにならないでください。
+
+お心当たりのない場合は、このメールを破棄してください。パスワードは変更されません。
+`,
+    }),
+    confirmed: { title: 'メールアドレスを確認しました', text: 'このページを閉じて、アプリにお戻りください。' },
+    staleLink: {
+      title: 'このリンクは使えなくなりました',
+      text: 'アプリの会員画面から、確認メールをもう一度お送りください。',
+    },
+  },
+};
