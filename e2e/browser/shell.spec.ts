@@ -1,0 +1,28 @@
+import { LANGUAGES } from '@memorial/core';
+import { audit, expect, test } from '../support/test';
+
+for (const language of LANGUAGES) {
+  test(`every tab holds at 320 wide with large text (${language})`, async ({ newPhone }) => {
+    const page = await newPhone({ language, largeText: true, width: 320 });
+    await expect(page.locator('html')).toHaveAttribute('lang', language);
+    await expect(page.getByRole('tab')).toHaveCount(5);
+    for (const tab of await page.getByRole('tab').all()) {
+      await tab.click();
+      await expect(tab).toHaveAttribute('aria-selected', 'true');
+      await expect(page.getByRole('main')).toHaveCount(1);
+      await audit(page);
+    }
+  });
+}
+
+test('the app asks nothing of any other host', async ({ newPhone, server }) => {
+  const hosts = new Set<string>();
+  const page = await newPhone({
+    prepare: async (page) => page.on('request', (request) => hosts.add(new URL(request.url()).origin)),
+  });
+  for (const tab of await page.getByRole('tab').all()) {
+    await tab.click();
+    await expect(page.getByRole('main')).toHaveCount(1);
+  }
+  expect([...hosts]).toEqual([server.url]);
+});

@@ -1,0 +1,50 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Runs in the page. Whatever is inside a `data-pannable` element may lie off screen. */
+function layoutFaults(): string[] {
+  const faults: string[] = [];
+  const shown = (element: Element) =>
+    element.checkVisibility() && !element.closest('[aria-hidden=true], [data-pannable]');
+
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { parentElement: parent, textContent: words } = walker.currentNode;
+    if (!parent || !words?.trim() || !shown(parent) || parent.closest('textarea')) continue;
+    const range = document.createRange();
+    range.selectNodeContents(walker.currentNode);
+    const { left, right, width } = range.getBoundingClientRect();
+    if (width === 0) continue;
+    if (parseFloat(getComputedStyle(parent).fontSize) < 14) faults.push(`too small: ${words}`);
+    for (let box: Element | null = parent; box; box = box.parentElement) {
+      const edge = box.getBoundingClientRect();
+      const style = getComputedStyle(box);
+      const bounds = style.overflowX !== 'visible' || box === parent || box === document.body;
+      // A space at the end of a line hangs over the edge.
+      const slack = parseFloat(getComputedStyle(parent).fontSize) / 2;
+      const cutShort = box === parent && style.overflowY !== 'visible' && box.scrollHeight > box.clientHeight + 1;
+      if (cutShort || (bounds && (left < edge.left - 1 || right > edge.right + slack))) {
+        faults.push(`clipped: ${words}`);
+        break;
+      }
+    }
+  }
+
+  const targets =
+    'button, input:not([type=hidden]), [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox]';
+  for (const target of [...document.querySelectorAll(targets)].filter(shown)) {
+    const { width, height } = target.getBoundingClientRect();
+    const name = target.getAttribute('aria-label') ?? target.textContent;
+    if (width < 43.5 || height < 43.5) faults.push(`small target: ${name}`);
+  }
+  return faults;
+}
+
+/** The screen in view has no axe violation, clipped or tiny text, or target under 44 points. */
+export async function audit(page: Page): Promise<void> {
+  await expect.poll(() => page.evaluate(layoutFaults)).toEqual([]);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join('\n')}`)).toEqual(
+    [],
+  );
+}

@@ -1,0 +1,65 @@
+import type { Browser, Page } from '@playwright/test';
+import { RECORD_KINDS, type Language, type RecordBatch } from '@memorial/core';
+
+export interface PhoneOptions {
+  language?: Language;
+  largeText?: boolean;
+  width?: number;
+  timezoneId?: string;
+  /** Whatever is not listed is denied. */
+  permissions?: string[];
+  /** On the phone before the first launch, and not yet synced. */
+  records?: RecordBatch;
+  /** Sets the phone's clock, which then runs on. Move it with `page.clock`. */
+  now?: Date | string;
+  /** Runs before the app loads. */
+  prepare?(page: Page): Promise<unknown>;
+}
+
+const row = (content: object) => JSON.stringify({ format: 1, ...content });
+
+function storedRows({ records = {}, largeText }: PhoneOptions): string[][] {
+  const rows = RECORD_KINDS.flatMap((kind) =>
+    (records[kind] ?? []).map((record) => [`record.${kind}.${record.id}`, row({ record, pending: true })]),
+  );
+  return largeText ? [...rows, ['local.largeText', row({ value: true })]] : rows;
+}
+
+/** A browser profile of its own at phone size, with the app installed but not yet launched. */
+export async function installApp(browser: Browser, url: string, options: PhoneOptions = {}): Promise<Page> {
+  const {
+    language = 'en',
+    width = 390,
+    timezoneId = 'Asia/Tokyo',
+    permissions = ['notifications', 'camera'],
+  } = options;
+  const localStorage = storedRows(options).map(([name, value]) => ({ name, value }));
+  const context = await browser.newContext({
+    baseURL: url,
+    viewport: { width, height: width < 360 ? 640 : 844 },
+    hasTouch: true,
+    locale: language === 'ja' ? 'ja-JP' : 'en-GB',
+    timezoneId,
+    permissions,
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+  });
+  const page = await context.newPage();
+  if (options.now) await page.clock.install({ time: options.now });
+  await options.prepare?.(page);
+  return page;
+}
+
+export async function launchApp(page: Page): Promise<void> {
+  await page.goto('/');
+  await page.getByRole('tablist').waitFor();
+}
+
+const exactly = (name: string | RegExp) => ({ name, exact: true });
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', exactly(name));
+export const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name });
+export const field = (page: Page, name: string | RegExp) => page.getByRole('textbox', exactly(name));
+
+/** Screens under the top one stay in the page, hidden. */
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words, { exact: true }).filter({ visible: true });

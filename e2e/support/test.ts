@@ -1,0 +1,50 @@
+import { fileURLToPath } from 'node:url';
+import { test as base, expect, type Page } from '@playwright/test';
+import { startTestServer, type TestServer } from '../../testing/server';
+import { startSmtpSink, type SmtpSink } from '../../testing/smtp';
+import { installApp, launchApp, type PhoneOptions } from './phone';
+
+export { expect };
+export { audit } from './audit';
+export { button, field, launchApp, tab, text } from './phone';
+
+interface Fixtures {
+  inbox: SmtpSink;
+  /** The real server with its worker, on a database of its own, serving the browser build. */
+  server: TestServer;
+  /** Installs and launches the app on a new phone. */
+  newPhone(options?: PhoneOptions): Promise<Page>;
+  /** Uncaught errors of every phone. They fail the test unless it takes them out. */
+  crashes: Error[];
+}
+
+const WEB_DIR = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern */
+export const test = base.extend<Fixtures>({
+  async inbox({}, use) {
+    const inbox = await startSmtpSink();
+    await use(inbox);
+    await inbox.close();
+  },
+  async server({ inbox }, use) {
+    const server = await startTestServer({ ROLE: 'all', SMTP_URL: inbox.url, WEB_DIR });
+    await use(server);
+    await server.close();
+  },
+  async crashes({}, use) {
+    const crashes: Error[] = [];
+    await use(crashes);
+    expect(crashes).toEqual([]);
+  },
+  async newPhone({ browser, server, crashes }, use) {
+    const phones: Page[] = [];
+    await use(async (options) => {
+      const page = await installApp(browser, server.url, options);
+      phones.push(page.on('pageerror', (error) => crashes.push(error)));
+      await launchApp(page);
+      return page;
+    });
+    for (const page of phones) await page.context().close();
+  },
+});
