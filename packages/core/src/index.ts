@@ -6,3 +6,4 @@ export * from './records';
 export * from './reminders';
 export * from './sync';
 export * from './faults';
+export * from './tree';

@@ -1,3 +1,4 @@
+export * from './address-list';
 export * from './email-address';
 export * from './kinds';
 export * from './limits';
