@@ -40,6 +40,28 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "fault_reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"install_id" uuid NOT NULL,
+	"happened_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"code" text NOT NULL,
+	"error_class" text,
+	"refusal" text,
+	"frames" text[] NOT NULL,
+	"screen" text,
+	"app_version" text,
+	"os" text NOT NULL,
+	"os_version" text,
+	"trail" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reporting_installs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid,
+	"last_report_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "throttles" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -77,10 +99,15 @@ CREATE TABLE "sync_marks" (
 ALTER TABLE "mailed_secrets" ADD CONSTRAINT "mailed_secrets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fault_reports" ADD CONSTRAINT "fault_reports_install_id_reporting_installs_id_fk" FOREIGN KEY ("install_id") REFERENCES "public"."reporting_installs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reporting_installs" ADD CONSTRAINT "reporting_installs_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mailed_secrets_account" ON "mailed_secrets" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "fault_reports_install" ON "fault_reports" USING btree ("install_id");--> statement-breakpoint
+CREATE INDEX "fault_reports_age" ON "fault_reports" USING btree ("received_at");--> statement-breakpoint
+CREATE INDEX "reporting_installs_account" ON "reporting_installs" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "records_in_order" ON "records" USING btree ("account_id","seq");--> statement-breakpoint
 CREATE INDEX "records_of_person" ON "records" USING btree ("account_id","deceased_id") WHERE "records"."deceased_id" is not null;

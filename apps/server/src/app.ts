@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts/routes';
 import type { ServerContext } from './context';
+import { diagnosticRoutes } from './diagnostics/routes';
 import { createApp } from './http/create-app';
 import { healthRoutes } from './http/health';
 import type { App, Routes } from './http/routes';
@@ -10,6 +11,7 @@ import { syncRoutes } from './sync/routes';
 // prettier-ignore
 const FEATURES: Routes[] = [
   accountRoutes,
+  diagnosticRoutes,
   healthRoutes,
   mediaRoutes,
   syncRoutes,

@@ -1,5 +1,6 @@
 import { confirmationMailJob, resetMailJob, sweepSecretsJob } from './accounts/mail-jobs';
 import type { ServerContext } from './context';
+import { expireReportsJob } from './diagnostics/expire';
 import { sweepThrottlesJob } from './http/throttle';
 import { createBoss, type Job } from './jobs';
 import { summariseError } from './logger';
@@ -11,6 +12,7 @@ export const JOBS: readonly Job[] = [
   resetMailJob,
   sweepPhotosJob,
   sweepSecretsJob,
+  expireReportsJob,
   sweepThrottlesJob,
 ];
 

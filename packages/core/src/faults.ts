@@ -1,5 +1,9 @@
 /** Failures are reported by code, never by message: messages quote names. */
 export const FAULT_CODES = [
+  'fatal-error',
+  'uncaught-error',
+  'unhandled-rejection',
+  'render-error',
   'storage-read-failed',
   'storage-write-failed',
   'second-copy-failed',

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './diagnostics';
 export * from './errors';
 export * from './mail';
 export * from './media';
