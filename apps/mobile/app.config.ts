@@ -47,6 +47,8 @@ const config: ExpoConfig = {
     ),
   },
   web: { favicon: './assets/icon.png', output: 'single' },
+  // Not an EXPO_PUBLIC_ variable, whose old value would stick in Metro's cache.
+  extra: { backendUrl: process.env.PUBLIC_URL?.replace(/\/+$/, '') },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: GROUND }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],

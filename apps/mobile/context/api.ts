@@ -1,9 +1,11 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { createApiClient, failureCode } from '@/data/api/client';
 import { session } from './session';
 import { i18n } from './translation';
 
 /** Empty in the browser build that the backend serves itself. */
-export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+export const API_URL: string = Platform.OS === 'web' ? '' : (Constants.expoConfig?.extra?.backendUrl ?? '');
 
 export const api = createApiClient({
   baseUrl: API_URL,

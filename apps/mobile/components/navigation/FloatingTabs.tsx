@@ -1,13 +1,14 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { TabName } from '@/app/routes';
 import { Tappable } from '@/components/button/Tappable';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { CountBadge } from '@/components/item/CountBadge';
 import { Words } from '@/components/text/Words';
 import { glow, tw } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useTypeStyle';
 
 const ICONS: Record<TabName, IconName> = {
   Home: 'home',
@@ -20,18 +21,24 @@ const ICONS: Record<TabName, IconName> = {
 export function FloatingTabs({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  // Five labels in large text fit a narrow phone only when set tight, with a long one on two lines.
+  const tight = useWindowDimensions().width / useTextScale() < 320;
   return (
     <View
       role="navigation"
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[
-        tw`absolute inset-x-0 bottom-0 items-center px-1.5`,
+        tw`absolute inset-x-0 bottom-0 items-center ${tight ? 'px-0.5' : 'px-1.5'}`,
         { paddingBottom: Math.max(insets.bottom, 10), pointerEvents: 'box-none' },
       ]}
     >
       <View
         role="tablist"
-        style={[tw`w-full max-w-[572px] flex-row rounded-[36px] border border-accent bg-bar px-2 py-1.5`, glow.soft]}
+        style={[
+          tw`w-full max-w-[572px] flex-row border border-accent bg-bar py-1.5`,
+          tight ? tw`rounded-3xl px-1` : tw`rounded-[36px] px-2`,
+          glow.soft,
+        ]}
       >
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
@@ -45,8 +52,7 @@ export function FloatingTabs({ state, descriptors, navigation, insets }: BottomT
               aria-selected={selected}
               aria-label={count ? t('common.unread', { label, count }) : label}
               onPress={() => navigation.navigate(name)}
-              // Only a label of two words can wrap, so only its tab gives way on a narrow phone.
-              style={[tw`grow items-center px-0.5`, label.includes(' ') && tw`shrink`]}
+              style={tw`grow items-center`}
             >
               <View
                 style={[
@@ -57,8 +63,8 @@ export function FloatingTabs({ state, descriptors, navigation, insets }: BottomT
                 <Icon name={ICONS[name as TabName]} color={tone} />
                 <CountBadge count={count} />
               </View>
-              <Words type="small" tone={tone} center maxFontSizeMultiplier={1}>
-                {label}
+              <Words type="small" tone={tone} center maxFontSizeMultiplier={1} style={tight && { letterSpacing: -0.7 }}>
+                {tight ? label.replace(' ', '\n') : label}
               </Words>
             </Tappable>
           );
