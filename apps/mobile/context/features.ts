@@ -1,5 +1,7 @@
+import { startPhotoSweep } from './photos';
+
 /** What runs while the app is open. Each starts once the records are read, and returns how to stop it. */
-const FEATURES: (() => () => void)[] = [];
+const FEATURES: (() => () => void)[] = [startPhotoSweep];
 
 export function startFeatures(): () => void {
   const stops = FEATURES.map((start) => start());

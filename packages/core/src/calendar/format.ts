@@ -52,3 +52,10 @@ export function formatDateInFull(date: CalendarDate, language: Language): string
 export function formatMoment({ date, time }: WallClock, language: Language): string {
   return `${monthAndDay(date, language)}${language === 'ja' ? '' : ','} ${time}`;
 }
+
+/** Both ways of telling the time, so that 2:00 typed for the afternoon is noticed: `14:30 (2:30 pm)`, `14:30（午後2時30分）` */
+export function formatTimeInFull(time: string, language: Language): string {
+  const [hours, minutes] = [Number(time.slice(0, 2)), time.slice(3)];
+  if (language === 'en') return `${time} (${hours % 12 || 12}:${minutes} ${hours < 12 ? 'am' : 'pm'})`;
+  return `${time}（${hours < 12 ? '午前' : '午後'}${hours % 12}時${minutes === '00' ? '' : `${Number(minutes)}分`}）`;
+}

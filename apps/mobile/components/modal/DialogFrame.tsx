@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { Panel } from '@/components/layout/Panel';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+
+interface Props {
+  title: string;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** A panel over the dimmed screen. */
+export function DialogFrame({ title, onDismiss, children }: Props): ReactElement {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+      <ScrollView style={tw`bg-ground/80`} contentContainerStyle={tw`grow items-center justify-center px-5 py-16`}>
+        <Panel style={tw`w-full max-w-[400px] p-5`}>
+          <Words type="heading" role="heading" center>
+            {title}
+          </Words>
+          {children}
+        </Panel>
+      </ScrollView>
+    </Modal>
+  );
+}
