@@ -40,6 +40,70 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"published_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "title_has_1_to_100_characters" CHECK ("announcements"."title" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("announcements"."title") <= 100),
+	CONSTRAINT "body_has_1_to_5000_characters" CHECK ("announcements"."body" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("announcements"."body") <= 5000),
+	CONSTRAINT "published_at_is_a_real_date" CHECK ("announcements"."published_at" between '1000-01-01' and '2999-12-31')
+);
+--> statement-breakpoint
+CREATE TABLE "coupons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shop_name" text NOT NULL,
+	"offer" text NOT NULL,
+	"code" text NOT NULL,
+	"valid_from" date NOT NULL,
+	"valid_to" date NOT NULL,
+	CONSTRAINT "shop_name_has_1_to_100_characters" CHECK ("coupons"."shop_name" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("coupons"."shop_name") <= 100),
+	CONSTRAINT "offer_has_1_to_500_characters" CHECK ("coupons"."offer" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("coupons"."offer") <= 500),
+	CONSTRAINT "code_has_1_to_50_characters" CHECK ("coupons"."code" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("coupons"."code") <= 50),
+	CONSTRAINT "valid_from_is_a_real_date" CHECK ("coupons"."valid_from" between '1000-01-01' and '2999-12-31'),
+	CONSTRAINT "valid_to_is_a_real_date" CHECK ("coupons"."valid_to" between '1000-01-01' and '2999-12-31'),
+	CONSTRAINT "valid_to_is_not_before_valid_from" CHECK ("coupons"."valid_from" <= "coupons"."valid_to")
+);
+--> statement-breakpoint
+CREATE TABLE "qr_codes" (
+	"code" text PRIMARY KEY NOT NULL,
+	"issued_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"expires_at" date NOT NULL,
+	"redeemed_at" timestamp (3) with time zone,
+	"redeemed_by" uuid,
+	CONSTRAINT "code_has_32_hex_digits" CHECK ("qr_codes"."code" ~ '^[0-9a-f]{32}$'),
+	CONSTRAINT "expires_at_is_a_real_date" CHECK ("qr_codes"."expires_at" between '1000-01-01' and '2999-12-31')
+);
+--> statement-breakpoint
+CREATE TABLE "qr_people" (
+	"code" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"reading" text,
+	"posthumous_name" text,
+	"birth_date" date,
+	"death_date" date NOT NULL,
+	"deceased_id" uuid,
+	CONSTRAINT "name_has_1_to_100_characters" CHECK ("qr_people"."name" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("qr_people"."name") <= 100),
+	CONSTRAINT "reading_has_1_to_100_characters" CHECK ("qr_people"."reading" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("qr_people"."reading") <= 100),
+	CONSTRAINT "posthumous_name_has_1_to_100_characters" CHECK ("qr_people"."posthumous_name" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("qr_people"."posthumous_name") <= 100),
+	CONSTRAINT "birth_date_is_a_real_date" CHECK ("qr_people"."birth_date" between '1000-01-01' and '2999-12-31'),
+	CONSTRAINT "death_date_is_a_real_date" CHECK ("qr_people"."death_date" between '1000-01-01' and '2999-12-31'),
+	CONSTRAINT "birth_date_is_before_death_date" CHECK ("qr_people"."birth_date" < "qr_people"."death_date")
+);
+--> statement-breakpoint
+CREATE TABLE "qr_services" (
+	"code" text NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"date" date NOT NULL,
+	"venue" text,
+	CONSTRAINT "qr_services_code_position_pk" PRIMARY KEY("code","position"),
+	CONSTRAINT "at_most_100_services" CHECK ("qr_services"."position" <= 100),
+	CONSTRAINT "title_has_1_to_100_characters" CHECK ("qr_services"."title" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("qr_services"."title") <= 100),
+	CONSTRAINT "date_is_a_real_date" CHECK ("qr_services"."date" between '1000-01-01' and '2999-12-31'),
+	CONSTRAINT "venue_has_1_to_200_characters" CHECK ("qr_services"."venue" ~ '[^\s\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]' and char_length("qr_services"."venue") <= 200)
+);
+--> statement-breakpoint
 CREATE TABLE "fault_reports" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"install_id" uuid NOT NULL,
@@ -99,6 +163,9 @@ CREATE TABLE "sync_marks" (
 ALTER TABLE "mailed_secrets" ADD CONSTRAINT "mailed_secrets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_codes" ADD CONSTRAINT "qr_codes_redeemed_by_accounts_id_fk" FOREIGN KEY ("redeemed_by") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_people" ADD CONSTRAINT "qr_people_code_qr_codes_code_fk" FOREIGN KEY ("code") REFERENCES "public"."qr_codes"("code") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_services" ADD CONSTRAINT "qr_services_code_qr_people_code_fk" FOREIGN KEY ("code") REFERENCES "public"."qr_people"("code") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fault_reports" ADD CONSTRAINT "fault_reports_install_id_reporting_installs_id_fk" FOREIGN KEY ("install_id") REFERENCES "public"."reporting_installs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reporting_installs" ADD CONSTRAINT "reporting_installs_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -106,6 +173,7 @@ ALTER TABLE "records" ADD CONSTRAINT "records_account_id_accounts_id_fk" FOREIGN
 ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mailed_secrets_account" ON "mailed_secrets" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "qr_codes_redeemer" ON "qr_codes" USING btree ("redeemed_by");--> statement-breakpoint
 CREATE INDEX "fault_reports_install" ON "fault_reports" USING btree ("install_id");--> statement-breakpoint
 CREATE INDEX "fault_reports_age" ON "fault_reports" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "reporting_installs_account" ON "reporting_installs" USING btree ("account_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts/routes';
+import { companyRoutes } from './company/routes';
 import type { ServerContext } from './context';
 import { diagnosticRoutes } from './diagnostics/routes';
 import { createApp } from './http/create-app';
@@ -12,6 +13,7 @@ import { syncRoutes } from './sync/routes';
 const FEATURES: Routes[] = [
   accountRoutes,
   diagnosticRoutes,
+  companyRoutes,
   healthRoutes,
   mediaRoutes,
   syncRoutes,

@@ -1,4 +1,5 @@
 import { confirmationMailJob, resetMailJob, sweepSecretsJob } from './accounts/mail-jobs';
+import { forgetQrPeopleJob } from './company/redeem';
 import type { ServerContext } from './context';
 import { expireReportsJob } from './diagnostics/expire';
 import { sweepThrottlesJob } from './http/throttle';
@@ -13,6 +14,7 @@ export const JOBS: readonly Job[] = [
   sweepPhotosJob,
   sweepSecretsJob,
   expireReportsJob,
+  forgetQrPeopleJob,
   sweepThrottlesJob,
 ];
 

@@ -1,5 +1,6 @@
 export * from './api';
 export * from './calendar';
+export * from './company';
 export * from './language';
 export * from './mail';
 export * from './records';

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './diagnostics';
+export * from './company';
 export * from './errors';
 export * from './mail';
 export * from './media';

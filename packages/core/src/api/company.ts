@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { idSchema } from '../records';
+
+export const QR_CODE_PATTERN = /^[0-9a-f]{32}$/;
+
+/** The company's code in a scanned or pasted text. Nothing for any other QR code. */
+export function qrCodeIn(text: string): string | undefined {
+  const code = text.trim().toLowerCase();
+  return QR_CODE_PATTERN.test(code) ? code : undefined;
+}
+
+/** `POST /qr/redeem`. A preview spends nothing, and the `deceasedId` that spent the code may ask again. */
+export const redeemBodySchema = z.object({
+  code: z.string(),
+  preview: z.boolean().nullish(),
+  deceasedId: idSchema.nullish(),
+});
+
+export const qrRecordSchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  reading: z.string().nullish(),
+  posthumousName: z.string().nullish(),
+  birthDate: z.iso.date().nullish(),
+  deathDate: z.iso.date(),
+  services: z.array(z.object({ title: z.string(), date: z.iso.date(), venue: z.string().nullish() })),
+  expiresAt: z.iso.date(),
+});
+
+const announcementSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  publishedAt: z.iso.datetime(),
+});
+
+const couponSchema = z.object({
+  id: z.string(),
+  shopName: z.string(),
+  offer: z.string(),
+  code: z.string(),
+  validFrom: z.iso.date(),
+  validTo: z.iso.date(),
+});
+
+export const announcementListSchema = z.object({ items: z.array(announcementSchema) });
+export const couponListSchema = z.object({ items: z.array(couponSchema) });
+
+export type RedeemBody = z.infer<typeof redeemBodySchema>;
+export type QrRecord = z.infer<typeof qrRecordSchema>;
+export type Announcement = z.infer<typeof announcementSchema>;
+export type Coupon = z.infer<typeof couponSchema>;
