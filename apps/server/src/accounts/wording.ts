@@ -33,7 +33,7 @@ If you did not ask for a code, please ignore this message. Your password stays a
   ja: {
     confirmation: (link: string) => ({
       subject: 'メールアドレスのご確認',
-      text: `会員クラブにご入会いただき、ありがとうございます。
+      text: `「命日ごよみ」の会員クラブにご入会いただき、ありがとうございます。
 
 ${CONFIRMATION_DAYS}日以内に次のリンクを開いて、メールアドレスの確認をお願いいたします。
 
@@ -44,7 +44,7 @@ ${link}
     }),
     reset: (code: string) => ({
       subject: 'パスワード再設定の確認コード',
-      text: `パスワードを再設定するには、アプリに次の確認コードを入力してください。
+      text: `パスワードを再設定するには、アプリ「命日ごよみ」に次の確認コードを入力してください。
 
 ${code}
 

@@ -16,6 +16,8 @@ export class ApiError extends Error {
 // Connection faults of the network, and PostgreSQL's classes for the same and for a shutdown.
 const DATABASE_AWAY = /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300)/;
 
+const sizeInWords = (bytes: number): string => (bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`);
+
 function asRefusal(error: FastifyError, bodyLimit: number): ApiError {
   if (error instanceof ApiError) return error;
   const issue = error.validation?.[0];
@@ -25,7 +27,7 @@ function asRefusal(error: FastifyError, bodyLimit: number): ApiError {
   }
   const status = error.statusCode ?? 500;
   if (status === 404 || status === 403) return new ApiError('not_found', 'There is nothing at this address.');
-  if (status === 413) return new ApiError('too_large', `The request is larger than ${bodyLimit / 1024} KB.`);
+  if (status === 413) return new ApiError('too_large', `The request is larger than ${sizeInWords(bodyLimit)}.`);
   if (status === 415) return new ApiError('unsupported_type', 'This Content-Type is not accepted here.');
   if (status < 500) return new ApiError('invalid_request', 'The request could not be read.');
   const { code, cause } = summariseError(error);
@@ -38,6 +40,8 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const { code, message, details } = asRefusal(error, request.routeOptions.bodyLimit);
   if (ERROR_STATUS[code] >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  // Closing on a phone that is still sending would lose this answer, and look like being offline.
+  if (code === 'too_large') reply.removeHeader('connection');
   const body: ErrorBody = { error: { code, message, field: details.field } };
   void reply.code(ERROR_STATUS[code]).type('application/json').send(JSON.stringify(body));
 }
