@@ -26,13 +26,15 @@ export interface Reconciliation {
   plan: PlannedReminder[];
   cancel: string[];
   schedule: HeldReminder[];
+  /** The part of the ledger that has already fired. */
+  announced: ReminderLedger;
   /** The ledger to keep, given what the system holds after the changes. */
   ledgerAfter(held: readonly HeldReminder[]): ReminderLedger;
 }
 
 const MINUTE = 60_000;
 /** The system refuses or drops a date that has passed by the time it sees it. */
-export const SCHEDULING_MARGIN_MS = 5000;
+const SCHEDULING_MARGIN_MS = 5000;
 // Without exact alarms Android delivers up to an hour late.
 const LATE_DELIVERY_MS = 65 * MINUTE;
 // Long enough for any change of zone to bring the same date round again.
@@ -89,6 +91,7 @@ export function reconcileReminders(input: ReconcileInput): Reconciliation {
   return {
     plan,
     schedule,
+    announced,
     cancel: [...held.keys()].filter((id) => !planned.has(id)),
     ledgerAfter: (heldAfter) => {
       const ledger = { ...announced };

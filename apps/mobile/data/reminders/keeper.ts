@@ -1,0 +1,73 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FaultReporter } from '@memorial/core';
+import { rebuildOnce, type RebuildOutcome, type RebuildParts } from './rebuild';
+
+const FIRST_RETRY_MS = 3000;
+
+export interface ReminderStatus extends Omit<RebuildOutcome, 'errors'> {
+  /** The last rebuild left something undone. */
+  failed: boolean;
+  /** When one last went through without a fault. */
+  rebuiltAt?: number;
+}
+
+export interface ReminderKeeper {
+  status: StoreApi<ReminderStatus>;
+  /** Resolves when a rebuild that began after the call has ended. It never rejects. */
+  rebuild(): Promise<void>;
+  /** A rebuild that sets every reminder again, where the system's list cannot be trusted. */
+  rearm(): Promise<void>;
+  /** Back to how it is at launch. */
+  reset(): void;
+}
+
+/** Runs rebuilds one at a time. Any number asked for meanwhile become one more. */
+export function createReminderKeeper(parts: RebuildParts & { reportFault: FaultReporter }): ReminderKeeper {
+  const status = createStore<ReminderStatus>(() => ({ held: [], failed: false }));
+  // A force stop, or Android's pause of an unused app, ends the process and its alarms together.
+  let alarmsInDoubt = true;
+  let last = Promise.resolve();
+  let waiting: Promise<void> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  async function run(): Promise<void> {
+    const rearm = alarmsInDoubt && parts.scheduler.listsLostAlarms;
+    alarmsInDoubt = false;
+    const { errors, ...outcome } = await rebuildOnce(parts, rearm).catch((error: unknown): RebuildOutcome => ({
+      ...status.getState(),
+      errors: [error],
+    }));
+    if (errors.length) alarmsInDoubt ||= rearm;
+
+    // iOS may refuse reminders that it is not allowed to show. The permission is then the thing to mend.
+    const failed = errors.length > 0 && (outcome.permission ?? 'granted') === 'granted';
+    if (failed && !status.getState().failed) {
+      parts.reportFault('schedule-failed', errors[0]);
+      retry = setTimeout(() => void rebuild(), FIRST_RETRY_MS);
+    }
+    status.setState({ ...outcome, failed, ...(!errors.length && { rebuiltAt: Date.now() }) });
+  }
+
+  function rebuild(): Promise<void> {
+    waiting ??= last.then(() => {
+      waiting = undefined;
+      clearTimeout(retry);
+      return run();
+    });
+    return (last = waiting);
+  }
+
+  return {
+    status,
+    rebuild,
+    rearm() {
+      alarmsInDoubt = true;
+      return rebuild();
+    },
+    reset() {
+      clearTimeout(retry);
+      alarmsInDoubt = true;
+      status.setState(status.getInitialState(), true);
+    },
+  };
+}

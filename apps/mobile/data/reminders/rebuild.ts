@@ -1,0 +1,85 @@
+import {
+  coveredThrough,
+  parseReminderId,
+  reconcileReminders,
+  type CalendarDate,
+  type HeldReminder,
+  type ReminderLedger,
+} from '@memorial/core';
+import { localValue } from '../store/local-values';
+import type { RecordStore } from '../store/record-store';
+import type { SyncedSettings } from '../store/settings';
+import type { NotificationPermission, ReminderScheduler } from './scheduler';
+import { withinDeadline } from './within-deadline';
+
+const LEDGER = localValue<ReminderLedger>('reminderLedger', {});
+
+export interface RebuildParts {
+  scheduler: ReminderScheduler;
+  store: RecordStore;
+  settings(): SyncedSettings;
+  channelName(): string;
+}
+
+export interface RebuildOutcome {
+  /** Missing if the system would not say. */
+  permission?: NotificationPermission;
+  /** What the system holds, soonest first. */
+  held: HeldReminder[];
+  /** Missing when no reminder lies beyond those held. */
+  coveredThrough?: CalendarDate;
+  errors: unknown[];
+}
+
+async function heldReminders(scheduler: ReminderScheduler): Promise<HeldReminder[]> {
+  const held = await withinDeadline(scheduler.held());
+  return held.filter(({ id }) => parseReminderId(id)).sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+}
+
+/**
+ * Brings the system's reminders in line with the records, once. A call that fails stops no other.
+ * It changes nothing and throws when the system will not list what it holds, or the records are not read.
+ */
+export async function rebuildOnce(
+  { scheduler, store, settings, channelName }: RebuildParts,
+  rearm: boolean,
+): Promise<RebuildOutcome> {
+  const errors: unknown[] = [];
+  const attempt = <Result>(call: Promise<Result>): Promise<Result | undefined> =>
+    withinDeadline(call).catch((error: unknown) => void errors.push(error));
+
+  await attempt(scheduler.prepare(channelName()));
+  const permission = await attempt(scheduler.permission());
+  const before = await heldReminders(scheduler);
+
+  const { opened, records } = store.state.getState();
+  if (!opened) throw new Error('The records are not read');
+  const ledger = store.readLocal(LEDGER);
+  const { plan, cancel, schedule, announced, ledgerAfter } = reconcileReminders({
+    people: records.deceased,
+    services: records.services,
+    settings: settings(),
+    language: settings().language,
+    held: before,
+    ledger,
+    now: new Date(),
+    rearm,
+  });
+
+  // Cancelling comes first, to stay under the 64 that iOS keeps.
+  await Promise.all(cancel.map((id) => attempt(scheduler.cancel(id))));
+  await Promise.all(schedule.map(({ id, at, ...text }) => attempt(scheduler.schedule(id, new Date(at), text))));
+  const held = cancel.length + schedule.length ? await heldReminders(scheduler) : before;
+
+  const dropped = schedule.some(({ id, at }) => at > Date.now() && !held.some((reminder) => reminder.id === id));
+  if (dropped) errors.push(new Error('The system dropped a reminder'));
+
+  // A reminder that fires unseen has announced nothing.
+  const nextLedger = permission && permission !== 'granted' ? announced : ledgerAfter(held);
+  if (JSON.stringify(nextLedger) !== JSON.stringify(ledger)) {
+    // The store reports its own failure, and the reminders stand without the ledger.
+    await withinDeadline(store.writeLocal(LEDGER, nextLedger)).catch(() => undefined);
+  }
+
+  return { permission, held, coveredThrough: coveredThrough(plan, held), errors };
+}

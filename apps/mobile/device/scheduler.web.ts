@@ -1,0 +1,54 @@
+import type { HeldReminder } from '@memorial/core';
+import type { ReminderScheduler } from '@/data/reminders/scheduler';
+
+// A browser cannot wake a closed page, so these last only while it is open.
+const held = new Map<string, HeldReminder>();
+const dueListeners = new Set<(reminder: HeldReminder) => void>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+// Timers stand still while a computer sleeps, and overflow at 25 days.
+const LONGEST_WAIT_MS = 15_000;
+
+function deliverDue(): void {
+  for (const reminder of held.values()) {
+    if (reminder.at > Date.now()) continue;
+    held.delete(reminder.id);
+    dueListeners.forEach((listener) => listener(reminder));
+    notify(reminder);
+  }
+  wait();
+}
+
+function notify({ id, title, body }: HeldReminder): void {
+  try {
+    new Notification(title, { body, tag: id }).onclick = () => window.focus();
+  } catch {
+    // Browsers on phones have no such constructor. The page has shown the reminder itself.
+  }
+}
+
+function wait(): void {
+  clearTimeout(timer);
+  const waits = Array.from(held.values(), ({ at }) => at - Date.now());
+  if (waits.length) timer = setTimeout(deliverDue, Math.min(LONGEST_WAIT_MS, ...waits));
+}
+
+const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'blocked' } as const;
+
+export const scheduler: ReminderScheduler = {
+  listsLostAlarms: false,
+  prepare: async () => undefined,
+  async schedule(id, date, text) {
+    held.set(id, { id, at: date.getTime(), ...text });
+    wait();
+  },
+  cancel: async (id) => void held.delete(id),
+  held: async () => [...held.values()],
+  permission: async () => ('Notification' in window ? PERMISSIONS[Notification.permission] : 'blocked'),
+  requestPermission: async () => void (await Notification.requestPermission()),
+  onOpened: () => () => undefined,
+  onDue(listener) {
+    dueListeners.add(listener);
+    return () => dueListeners.delete(listener);
+  },
+};

@@ -1,0 +1,2 @@
+/** A browser's dates follow a new zone by themselves. */
+export const restartIfZoneChanged = async (): Promise<void> => undefined;
