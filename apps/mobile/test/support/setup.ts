@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
+import { resetNotifications } from './notifications';
 import { resetServer } from './server';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -8,6 +9,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: new Proxy({}, { get: (_actions, name) => `android.settings.${String(name)}` }),
+  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+}));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
@@ -24,4 +36,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   for (const entry of new Directory(Paths.document).list()) entry.delete();
   resetServer();
+  resetNotifications();
 });
