@@ -8,6 +8,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'core', include: ['packages/core/test/**/*.test.ts'], testTimeout: 30_000 } },
       { test: { name: 'server', include: ['apps/server/test/**/*.test.ts'], ...onPostgres } },
+      { test: { name: 'release', include: ['e2e/release/**/*.test.ts'], testTimeout: 240_000 } },
       {
         // The app's data layer against the real server.
         resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },

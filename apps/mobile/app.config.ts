@@ -41,8 +41,8 @@ const config: ExpoConfig = {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#050D24' },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // The system's photo picker needs no storage permission.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10 the picker cannot open the camera without it.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
       (name) => `android.permission.${name}`,
     ),
   },

@@ -1,4 +1,4 @@
-import { RECORD_SCHEMAS, type LiveRecord, type RecordKind } from '@memorial/core';
+import { RECORD_SCHEMAS, stampAfter, type LiveRecord, type RecordKind } from '@memorial/core';
 import { CLOCK_OFFSET } from './local-values';
 import type { RecordStore, Write } from './record-store';
 import { liveRecords, type Entries } from './visible-records';
@@ -22,20 +22,17 @@ export interface RecordEditor {
 }
 
 export function createRecordEditor(store: RecordStore, now: () => number = () => Date.now()): RecordEditor {
-  function stampAfter(previous?: string): string {
-    const earliest = previous ? Date.parse(previous) + 1 : 0;
-    return new Date(Math.max(now() + store.readLocal(CLOCK_OFFSET), earliest)).toISOString();
-  }
+  const stampNow = (previous?: string): string => stampAfter(previous, now() + store.readLocal(CLOCK_OFFSET));
 
   function edited(entries: Entries, { kind, id, fields, defaults }: Edit): Write {
     const current = entries[kind].get(id)?.record;
-    const updatedAt = stampAfter(current?.updatedAt);
+    const updatedAt = stampNow(current?.updatedAt);
     const record = RECORD_SCHEMAS[kind].parse({ ...defaults, ...current, ...fields, id, updatedAt, deleted: false });
     return { kind, record, pending: true };
   }
 
   function removed(entries: Entries, kind: RecordKind, id: string): Write {
-    const updatedAt = stampAfter(entries[kind].get(id)?.record.updatedAt);
+    const updatedAt = stampNow(entries[kind].get(id)?.record.updatedAt);
     return { kind, record: { id, updatedAt, deleted: true }, pending: true };
   }
 
@@ -56,7 +53,7 @@ export function createRecordEditor(store: RecordStore, now: () => number = () =>
   }
 
   return {
-    stampAfter,
+    stampAfter: stampNow,
     save: (...edits) => store.transact((entries) => edits.map((edit) => edited(entries, edit))),
     // The record itself is written first: once it is gone, whatever hangs on it is hidden.
     remove: (kind, id) =>

@@ -3,6 +3,16 @@ import { decodeRow, isStoreKey, type Row } from './rows';
 import type { KeyValueStorage } from './storage';
 
 const SET_ASIDE = 'set-aside.';
+// Stands in the first copy from the start of a write until the second has it too. Found at a start, all is copied anew.
+const COPYING = 'copying';
+
+type Pair = [key: string, text: string];
+
+interface Found {
+  rows: Row[];
+  good: Pair[];
+  bad: Pair[];
+}
 
 export interface Loaded {
   rows: Row[];
@@ -13,7 +23,7 @@ export interface Loaded {
 
 export interface TwinStorage {
   load(): Promise<Loaded>;
-  write(pairs: [string, string][]): Promise<void>;
+  write(pairs: Pair[]): Promise<void>;
   erase(keys: string[]): Promise<void>;
 }
 
@@ -26,13 +36,11 @@ export function createTwinStorage(
   second: KeyValueStorage,
   reportFault: FaultReporter,
 ): TwinStorage {
+  let secondBehind = false;
   const onSecondFailed = (error: unknown): void => reportFault('second-copy-failed', error);
 
-  async function read(
-    storage: KeyValueStorage,
-    keys: string[],
-  ): Promise<{ rows: Row[]; good: [string, string][]; bad: [string, string][] }> {
-    const found = { rows: [] as Row[], good: [] as [string, string][], bad: [] as [string, string][] };
+  async function read(storage: KeyValueStorage, keys: string[]): Promise<Found> {
+    const found: Found = { rows: [], good: [], bad: [] };
     for (const [key, text] of keys.length ? await storage.multiGet(keys) : []) {
       const row = decodeRow(key, text ?? '');
       if (row) found.rows.push(row);
@@ -42,31 +50,40 @@ export function createTwinStorage(
   }
 
   // The bytes move to a key of their own, where no later save can overwrite them.
-  async function setAside(storage: KeyValueStorage, bad: [string, string][]): Promise<void> {
+  async function setAside(storage: KeyValueStorage, bad: Pair[]): Promise<void> {
     if (!bad.length) return;
     reportFault('record-unreadable');
     await storage.multiSet(bad.map(([key, text]) => [`${SET_ASIDE}${Date.now()}.${key}`, text]));
     await storage.multiRemove(bad.map(([key]) => key));
   }
 
-  async function load(): Promise<Loaded> {
-    const [firstKeys, secondKeys] = await Promise.all([first.getAllKeys(), second.getAllKeys()]);
-    const main = await read(first, firstKeys.filter(isStoreKey));
-    const inFirst = new Set(main.good.map(([key]) => key));
-    const spare = await read(
-      second,
-      secondKeys.filter((key) => isStoreKey(key) && !inFirst.has(key)),
-    );
-
-    await setAside(first, main.bad);
+  async function recover(missing: string[]): Promise<Found> {
+    const spare = await read(second, missing);
     await setAside(second, spare.bad);
     if (spare.good.length) {
       reportFault('store-recovered');
       await first.multiSet(spare.good).catch((error: unknown) => reportFault('storage-write-failed', error));
     }
-    const inSecond = new Set(secondKeys);
-    const uncopied = main.good.filter(([key]) => !inSecond.has(key));
-    if (uncopied.length) await second.multiSet(uncopied).catch(onSecondFailed);
+    return spare;
+  }
+
+  async function load(): Promise<Loaded> {
+    const firstKeys = await first.getAllKeys();
+    const main = await read(first, firstKeys.filter(isStoreKey));
+    const secondKeys = await second.getAllKeys().catch((error: unknown) => {
+      // With nothing in the first copy, carrying on would pass a full phone off as an empty one.
+      if (main.good.length === 0) throw error;
+      onSecondFailed(error);
+      return [];
+    });
+    await setAside(first, main.bad);
+    const inFirst = new Set(main.good.map(([key]) => key));
+    const spare = await recover(secondKeys.filter((key) => isStoreKey(key) && !inFirst.has(key)));
+
+    secondBehind = false;
+    const upToDate = new Set(firstKeys.includes(COPYING) ? [] : secondKeys);
+    const uncopied = main.good.filter(([key]) => !upToDate.has(key));
+    if (uncopied.length) await copy(uncopied);
 
     return {
       rows: [...main.rows, ...spare.rows],
@@ -75,11 +92,21 @@ export function createTwinStorage(
     };
   }
 
+  async function copy(pairs: Pair[]): Promise<void> {
+    try {
+      await second.multiSet(pairs);
+      if (!secondBehind) await first.multiRemove([COPYING]);
+    } catch (error) {
+      secondBehind = true;
+      onSecondFailed(error);
+    }
+  }
+
   return {
     load,
     async write(pairs) {
-      await first.multiSet(pairs);
-      await second.multiSet(pairs).catch(onSecondFailed);
+      await first.multiSet([[COPYING, '1'], ...pairs]);
+      await copy(pairs);
     },
     // The second copy goes first: a row left only there would come back at the next start.
     async erase(keys) {

@@ -1,0 +1,163 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { CLOCK_OFFSET, SYNC_CURSOR } from '@/data/store/local-values';
+import { createRecordEditor } from '@/data/store/record-editor';
+import { createRecordStore } from '@/data/store/record-store';
+import type { KeyValueStorage } from '@/data/store/storage';
+import { secondCopy } from '@/device/second-copy';
+
+const HANAKO = { name: '山田 花子', deathDate: '2024-01-31' };
+
+async function openPhone(storage: KeyValueStorage = AsyncStorage, second = secondCopy, now = Date.now) {
+  const faults: string[] = [];
+  const store = createRecordStore({ storage, secondCopy: second, reportFault: (code) => faults.push(code) });
+  await store.open();
+  const editor = createRecordEditor(store, now);
+  const add = async (kind, fields, id = randomUUID()) => editor.save({ kind, id, fields }).then(() => id);
+  return { store, editor, add, faults, records: () => store.state.getState().records };
+}
+
+/** Storage that writes one key at a time, as iOS does, and dies after `life.writes` of them. */
+function mortalStorage(life: { writes: number }, rows = new Map<string, string>()): KeyValueStorage {
+  const step = (write: () => unknown) => {
+    if (life.writes-- <= 0) throw new Error('The app died');
+    write();
+  };
+  return {
+    getAllKeys: async () => [...rows.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
+    multiSet: async (pairs) => pairs.forEach(([key, text]) => step(() => rows.set(key, text))),
+    multiRemove: async (keys) => keys.forEach((key) => step(() => rows.delete(key))),
+  };
+}
+
+it('reopens a record unchanged, old kanji and old dates too, and still waiting to sync', async () => {
+  const fields = { name: '\uFA19田 𠮷蔵', birthDate: '1895-03-01', deathDate: '1945-08-06' };
+  await (await openPhone()).add('deceased', fields);
+
+  const { records, store } = await openPhone();
+  expect(records().deceased).toMatchObject([fields]);
+  expect(store.state.getState().pendingCount).toBe(1);
+});
+
+it('shows nothing of a write that failed, and takes the next one', async () => {
+  const { add, records, faults } = await openPhone();
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk full'));
+
+  await expect(add('deceased', HANAKO)).rejects.toThrow('disk full');
+  expect(records().deceased).toEqual([]);
+  expect(faults).toEqual(['storage-write-failed']);
+
+  await add('deceased', HANAKO);
+  expect((await openPhone()).records().deceased).toHaveLength(1);
+});
+
+it('writes nothing while the records could not be read', async () => {
+  const { store, add } = await openPhone();
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('locked'));
+  await expect(store.open()).rejects.toThrow('locked');
+  await expect(add('deceased', HANAKO)).rejects.toThrow('not open');
+});
+
+it('recovers from the documents folder when AsyncStorage comes up empty, and pulls everything again', async () => {
+  const before = await openPhone();
+  await before.add('deceased', HANAKO);
+  await before.editor.remove('deceased', await before.add('deceased', { ...HANAKO, name: 'Removed' }));
+  await before.store.writeLocal(SYNC_CURSOR, 'somewhere');
+  await AsyncStorage.clear();
+
+  const after = await openPhone();
+  expect(after.records()).toEqual(before.records());
+  expect(after.store.readLocal(SYNC_CURSOR)).toBeNull();
+  expect(after.faults).toEqual(['store-recovered']);
+  expect((await openPhone()).faults).toEqual([]);
+});
+
+it.each(['{"format":1,"rec', '{"format":99}', 'null', '{"format":1,"record":{"id":7}}'])(
+  'sets aside the unreadable row %s, and reads its second copy',
+  async (damage) => {
+    const id = await (await openPhone()).add('deceased', HANAKO);
+    await AsyncStorage.setItem(`record.deceased.${id}`, damage);
+
+    const { records, add } = await openPhone();
+    expect(records().deceased).toMatchObject([HANAKO]);
+    await add('deceased', { notes: 'Edited' }, id);
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(rows.filter(([key]) => key.startsWith('set-aside.')).map(([, text]) => text)).toEqual([damage]);
+  },
+);
+
+it('saves and opens without the second copy, and makes it up at a later start', async () => {
+  const broken = async () => Promise.reject(new Error('no room'));
+  const without = { getAllKeys: broken, multiGet: broken, multiSet: broken, multiRemove: broken };
+  await (await openPhone(AsyncStorage, { ...secondCopy, multiSet: broken })).add('deceased', HANAKO);
+  expect((await openPhone(AsyncStorage, without)).records().deceased).toHaveLength(1);
+
+  await openPhone();
+  await AsyncStorage.clear();
+  expect((await openPhone()).records().deceased).toMatchObject([HANAKO]);
+});
+
+it('does not recover an old version of a record whose second copy could not be updated', async () => {
+  const id = await (await openPhone()).add('deceased', HANAKO);
+  const full = { ...secondCopy, multiSet: async () => Promise.reject(new Error('no room')) };
+  await (await openPhone(AsyncStorage, full)).add('deceased', { notes: 'Edited' }, id);
+
+  await openPhone();
+  await AsyncStorage.clear();
+  expect((await openPhone()).records().deceased).toMatchObject([{ notes: 'Edited' }]);
+});
+
+it('brings nothing back that was removed from the phone', async () => {
+  const { add, store } = await openPhone();
+  await add('deceased', HANAKO);
+  await store.forgetRecords();
+  await AsyncStorage.clear();
+  expect((await openPhone()).records().deceased).toEqual([]);
+});
+
+it("stamps an edit after the version it replaces, and by the server's clock", async () => {
+  let now = Date.parse('2030-01-01T00:00:00Z');
+  const { add, records, store } = await openPhone(AsyncStorage, secondCopy, () => now);
+  const id = await add('deceased', HANAKO);
+  now -= 86_400_000;
+  await add('deceased', { notes: 'Clock set back' }, id);
+  expect(records().deceased[0].updatedAt).toBe('2030-01-01T00:00:00.001Z');
+
+  await store.writeLocal(CLOCK_OFFSET, 2 * 86_400_000);
+  await add('deceased', { notes: 'Corrected' }, id);
+  expect(records().deceased[0].updatedAt).toBe('2030-01-02T00:00:00.000Z');
+});
+
+it('leaves a person whole or wholly deleted, wherever the app dies in between', async () => {
+  const dyingDeletion = fc.asyncProperty(fc.nat(14), fc.nat(3), async (writes, serviceCount) => {
+    const life = { writes: Infinity };
+    const [first, second] = [mortalStorage(life), mortalStorage(life)];
+    const before = await openPhone(first, second);
+    const deceasedId = await before.add('deceased', HANAKO);
+    for (let n = 0; n < serviceCount; n++)
+      await before.add('services', { deceasedId, title: 'Rite', date: '2030-01-31' });
+    await before.add('notifyEmails', { deceasedId, address: 'taro@example.com' });
+    await before.add('treeMembers', { deceasedId, name: 'Grandmother' });
+    const whole = before.records();
+
+    life.writes = writes;
+    await before.editor.remove('deceased', deceasedId).catch(() => undefined);
+    life.writes = Infinity;
+    const after = await openPhone(first, second);
+    await after.editor.finishRemovals();
+
+    if (after.records().deceased.length) return expect(after.records()).toEqual(whole);
+    expect(after.records()).toMatchObject({
+      deceased: [],
+      services: [],
+      notifyEmails: [],
+      treeMembers: [{ deceasedId: null }],
+    });
+    for (const storage of [first, second]) {
+      expect(JSON.stringify(await storage.multiGet(await storage.getAllKeys()))).not.toMatch(/山田|Rite|taro@/);
+    }
+  });
+  await fc.assert(dyingDeletion, { seed: 1, numRuns: 80 });
+});
