@@ -3,9 +3,11 @@ import type { DeliveryCause } from '@memorial/core';
 import SMTPConnection from 'nodemailer/lib/smtp-connection';
 import type { SmtpOptions } from './smtp-options';
 
-export type Outcome =
-  | { state: 'sent'; cause: null }
-  | { state: 'waiting' | 'failed' | 'unconfirmed'; cause: DeliveryCause };
+export interface Outcome {
+  state: 'sent' | 'waiting' | 'failed' | 'unconfirmed';
+  /** Null for a message that was sent, or that we held back ourselves. */
+  cause: DeliveryCause | null;
+}
 
 /** The relay will take nothing from us. It carries codes only, since a reply's text may quote an address. */
 export class RelayFault extends Error {
@@ -17,14 +19,14 @@ export class RelayFault extends Error {
 // Some relays refuse our login or our host only at RCPT TO, where a 5xx would otherwise blame the address.
 const ABOUT_US = /^53[0-8]|relay(ing)?\b.{0,40}(denied|not (permitted|allowed))|unable to relay|authenticat|(sender address|client host) rejected/i;
 
-function outcomeOf(error: SMTPConnection.SMTPError, bodyLeft: boolean): Outcome | RelayFault {
+function outcomeOf(error: SMTPConnection.SMTPError, bodyLeft: boolean): Outcome {
   const { command, response = '', responseCode = 0 } = error;
   // nodemailer reports a lost link alike before and after the body, so `bodyLeft` decides.
   if (responseCode < 400 || command === 'CONN') {
     return bodyLeft ? { state: 'unconfirmed', cause: 'reply_lost' } : { state: 'waiting', cause: 'relay_unavailable' };
   }
   if (responseCode < 500) return { state: 'waiting', cause: 'deferred' };
-  if (command === 'MAIL FROM') return new RelayFault(error);
+  if (command === 'MAIL FROM') throw new RelayFault(error);
   if (command !== 'RCPT TO') return { state: 'failed', cause: 'message_refused' };
   return ABOUT_US.test(response) ? { state: 'waiting', cause: 'relay_unavailable' } : { state: 'failed', cause: 'address_refused' };
 }
@@ -57,17 +59,19 @@ export class RelayLink {
 
   /**
    * `handOver` is asked once the relay has said 354, the last moment at which the message is surely not sent.
-   * The body leaves only if it answers true.
+   * The body leaves only if it answers true. Rejects with a `RelayFault` if the relay refuses us as a sender.
    */
-  async send(from: string, to: string, message: string, handOver: () => Promise<boolean>): Promise<Outcome | RelayFault> {
+  async send(from: string, to: string, message: string, handOver: () => Promise<boolean>): Promise<Outcome> {
     let asked: Promise<void> | undefined;
     let bodyLeft = false;
+    let withheld = false;
     let ended = false;
     const body = new Readable({
       read() {
         asked ??= handOver().then((granted) => {
           if (ended) return;
-          if (!granted) return void body.destroy(new Error('Withheld'));
+          withheld = !granted;
+          if (withheld) return void body.destroy(new Error('Withheld'));
           bodyLeft = true;
           body.push(message);
           body.push(null);
@@ -84,7 +88,7 @@ export class RelayLink {
     // Closing without the final dot makes the relay drop what it has.
     this.connection.close();
     await asked;
-    return outcomeOf(error, bodyLeft);
+    return withheld ? { state: 'waiting', cause: null } : outcomeOf(error, bodyLeft);
   }
 
   close(): void {

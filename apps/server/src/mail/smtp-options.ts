@@ -4,6 +4,9 @@ import type { SMTPConnectionOptions } from 'nodemailer/lib/smtp-connection';
 
 export interface SmtpOptions extends SMTPConnectionOptions {
   auth?: { user: string; pass: string };
+  /** For service e-mails, in each process: connections at once, and messages a second. */
+  maxConnections?: number;
+  rateLimit?: number;
 }
 
 const isThisMachine = (host = 'localhost'): boolean =>

@@ -1,0 +1,84 @@
+import type { SyncedRecord } from '@memorial/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import type { RecordChange } from '../sync/accept';
+import { personOf } from '../sync/merge';
+import type { StoredRecord } from '../sync/store';
+import { planService, type PlannedRow } from './plan-service';
+import { heedMailLostInRestore } from './restore';
+import { reminderTimeOf, STANDING_COLUMNS, stoppedAddressesOf, withdraw, type Standing } from './standing';
+import { deliveries, type LedgerRow } from './tables';
+
+const GONE: Standing = { service: null, person: null, entries: [] };
+
+const reminderTimeIn = (record?: SyncedRecord): string | undefined =>
+  record && 'reminderTime' in record ? record.reminderTime : undefined;
+
+function scopeOf(changes: RecordChange[]): { services: Set<string>; people: Set<string>; everything: boolean } {
+  const scope = { services: new Set<string>(), people: new Set<string>(), everything: false };
+  for (const { kind, record, previous } of changes) {
+    if (kind === 'settings') scope.everything ||= reminderTimeIn(record) !== reminderTimeIn(previous);
+    if (kind === 'services') scope.services.add(record.id);
+    if (kind === 'deceased') scope.people.add(record.id);
+    if (kind !== 'notifyEmails') continue;
+    for (const person of [personOf(record), previous && personOf(previous)]) if (person) scope.people.add(person);
+  }
+  return scope;
+}
+
+/** A row that changes loses its claim, so a run that holds the old text cannot send it. */
+async function writePlanned(tx: Database, accountId: string, rows: PlannedRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  await tx.execute(sql`
+    insert into mail_deliveries as d (account_id, service_id, deceased_id, address, state, cause, at, moment, deadline, unreported)
+    select ${accountId}, * from json_to_recordset(${JSON.stringify(rows)}) as planned ("serviceId" uuid, "deceasedId" uuid,
+      address text, state text, cause text, at timestamptz, moment timestamptz, deadline timestamptz, unreported boolean)
+    on conflict (account_id, service_id, revision, address) do update
+    set deceased_id = excluded.deceased_id, state = excluded.state, cause = excluded.cause, at = excluded.at,
+        moment = excluded.moment, deadline = excluded.deadline, unreported = excluded.unreported,
+        run_id = case when d.state = 'sending' then d.run_id end`);
+}
+
+async function planChanges(tx: Database, accountId: string, changes: RecordChange[], now: Date): Promise<void> {
+  const { services, people, everything } = scopeOf(changes);
+  if (!everything && services.size + people.size === 0) return;
+  const inScope = sql`(s.id = any(${sql.param([...services])}) or s.deceased_id = any(${sql.param([...people])}))`;
+  const live = await tx.execute<Pick<Standing, keyof Standing> & { id: string }>(sql`
+    select s.id, ${STANDING_COLUMNS} from records s
+    where s.account_id = ${accountId} and s.kind = 'services' and not s.deleted and ${everything ? sql`true` : inScope}`);
+  const standings = new Map<string, Standing>([...services].map((id) => [id, GONE]));
+  for (const standing of live.rows) standings.set(standing.id, standing);
+  if (standings.size === 0) return;
+
+  const ledger = await tx
+    .select()
+    .from(deliveries)
+    .where(and(eq(deliveries.accountId, accountId), sql`service_id = any(${sql.param([...standings.keys()])})`))
+    .for('no key update');
+  const rowsOf = new Map<string, LedgerRow[]>([...standings.keys()].map((id) => [id, []]));
+  for (const row of ledger) rowsOf.get(row.serviceId)?.push(row);
+  const owner = sql`${accountId}::uuid`;
+  const [account] = (
+    await tx.execute<{ reminderTime: string; stopped: string[] }>(
+      sql`select ${reminderTimeOf(owner)} as "reminderTime", ${stoppedAddressesOf(owner)} as stopped`,
+    )
+  ).rows;
+  if (!account) return;
+
+  const plans = [...standings].map(([id, standing]) => {
+    const edited = services.has(id) || people.has(standing.service?.deceasedId ?? '');
+    return planService({ ...standing, ...account, rows: rowsOf.get(id) ?? [], edited, now });
+  });
+  await withdraw(tx, plans.flatMap((plan) => plan.withdraw));
+  await writePlanned(tx, accountId, plans.flatMap((plan) => plan.write));
+}
+
+/** Brings the ledger in step with an upload, inside its transaction and under the account's lock. */
+export async function planMail(
+  tx: Database,
+  accountId: string,
+  upload: { sent: StoredRecord[]; altered: RecordChange[]; now: Date },
+): Promise<void> {
+  await planChanges(tx, accountId, upload.altered, upload.now);
+  await heedMailLostInRestore(tx, accountId, upload.sent);
+}

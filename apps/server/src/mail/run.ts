@@ -1,0 +1,89 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { claimDue, isDue } from './claim';
+import { companyOf } from './compose';
+import { Couriers } from './couriers';
+import { LedgerWriter } from './ledger-writer';
+import { openRun, recoverClaims } from './run-record';
+import { smtpOptions } from './smtp-options';
+import { eraseSpentNotices, markMissed, markRelayUnavailable, releaseOverflow, reportSent } from './upkeep';
+
+export interface RunOptions {
+  now?: () => Date;
+  /** Asked between batches. Once it is true, the run finishes the messages in flight and ends. */
+  shouldStop?: () => boolean;
+}
+
+export interface RunSummary {
+  sent: number;
+  retrying: number;
+  failed: number;
+  unconfirmed: number;
+  /** Codes that say why the relay took nothing. */
+  relayFault?: string;
+}
+
+const LOOK_AGAIN_MS = 1000;
+const OTHERS_PAUSE_MS = 100;
+
+/** Rows can be due and yet out of reach for now: their account is locked, or another run holds them. */
+async function workRemains(db: Database, runId: string, now: Date): Promise<'due' | 'held' | undefined> {
+  const { rows } = await db.execute<{ due: boolean | null; held: boolean | null }>(sql`
+    select (select true from mail_deliveries d where ${isDue(runId, now)} order by at limit 1) as due,
+           (select true from mail_deliveries where run_id is not null order by run_id limit 1) as held`);
+  return rows[0]?.due ? 'due' : rows[0]?.held ? 'held' : undefined;
+}
+
+/** Sends until nothing is due. Any number of runs may overlap, in any number of processes. */
+export async function runMail(
+  { db, config }: Pick<ServerContext, 'db' | 'config'>,
+  { now = () => new Date(), shouldStop = () => false }: RunOptions = {},
+): Promise<RunSummary> {
+  const smtp = smtpOptions(config.smtpUrl, config.production);
+  const run = await openRun(db);
+  const ledger = new LedgerWriter(db, run.id, now);
+  const couriers = new Couriers(smtp, companyOf(config.mailFrom, config.publicUrl), ledger);
+  let reportedAt = Date.now();
+
+  /** False when nothing is left to do. */
+  async function step(): Promise<boolean> {
+    if (couriers.hungry) {
+      const parcels = await claimDue(db, run.id, now(), couriers.batchSize);
+      couriers.add(parcels);
+      if (parcels.length === couriers.batchSize) return true;
+    }
+    if (Date.now() - reportedAt > LOOK_AGAIN_MS) {
+      await reportSent(db);
+      reportedAt = Date.now();
+      if (couriers.hungry) return true;
+    }
+    // While one connection hangs, the others go on with what falls due.
+    if (couriers.working) return couriers.changed(LOOK_AGAIN_MS).then(() => true);
+    await ledger.flushed();
+    const remains = await workRemains(db, run.id, now());
+    if (remains) await sleep(remains === 'due' ? OTHERS_PAUSE_MS / 10 : OTHERS_PAUSE_MS);
+    if (remains === 'held') await recoverClaims(db, now());
+    return !!remains;
+  }
+
+  try {
+    await recoverClaims(db, now());
+    await releaseOverflow(db, now());
+    while (!shouldStop() && !couriers.fault && !couriers.failure && !ledger.failure && (await step()));
+  } finally {
+    await couriers.close();
+    await ledger.flushed();
+    await run.finish({ sent: ledger.tally.sent, relayFault: couriers.fault?.message });
+  }
+  await recoverClaims(db, now());
+  await markMissed(db, now());
+  if (couriers.fault) await markRelayUnavailable(db, run.id, now());
+  await reportSent(db);
+  await eraseSpentNotices(db, now());
+  const failure = couriers.failure ?? ledger.failure;
+  if (failure) throw failure;
+  const { waiting, ...settled } = ledger.tally;
+  return { ...settled, retrying: waiting, relayFault: couriers.fault?.message };
+}

@@ -1,0 +1,61 @@
+import {
+  DAILY_MAIL_LIMITS,
+  DEFAULT_SETTINGS,
+  SETTINGS_ID,
+  splitNotifyEmails,
+  type Deceased,
+  type MemorialService,
+  type NotifyEmail,
+} from '@memorial/core';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+
+/** A service with all that decides who is mailed. A record that is deleted, or has not arrived yet, is null. */
+export interface Standing {
+  service: MemorialService | null;
+  person: Pick<Deceased, 'name'> | null;
+  entries: NotifyEmail[];
+}
+
+export const stillPlanned = ({ service, person }: Standing): boolean => service?.status === 'planned' && !!person;
+
+export const invitees = (standing: Standing): NotifyEmail[] =>
+  stillPlanned(standing) ? splitNotifyEmails(standing.entries).mailed : [];
+
+/** The columns of a `Standing`, for a query in which `s` is the service's live row of `records`, or null. */
+export const STANDING_COLUMNS = sql`
+  s.data - 'notes' as service,
+  (select jsonb_build_object('name', p.data -> 'name') from records p
+   where (p.account_id, p.kind, p.id) = (s.account_id, 'deceased', s.deceased_id) and not p.deleted) as person,
+  (select coalesce(json_agg(e.data), '[]') from records e
+   where (e.account_id, e.deceased_id, e.kind) = (s.account_id, s.deceased_id, 'notifyEmails')) as entries`;
+
+export async function readStanding(tx: Database, accountId: string, serviceId: string): Promise<Standing> {
+  const { rows } = await tx.execute<Pick<Standing, keyof Standing>>(sql`
+    select ${STANDING_COLUMNS} from records s
+    where (s.account_id, s.kind, s.id) = (${accountId}, 'services', ${serviceId}) and not s.deleted`);
+  return rows[0] ?? { service: null, person: null, entries: [] };
+}
+
+export const reminderTimeOf = (accountId: SQL): SQL => sql`coalesce(
+  (select r.data ->> 'reminderTime' from records r where (r.account_id, r.kind, r.id) = (${accountId}, 'settings', ${SETTINGS_ID})),
+  ${DEFAULT_SETTINGS.reminderTime})`;
+
+export const stoppedAddressesOf = (accountId: SQL): SQL =>
+  sql`array(select address from mail_stops where account_id = ${accountId} order by address)`;
+
+export const dailyLimit = (confirmed: boolean): number => DAILY_MAIL_LIMITS[confirmed ? 'confirmed' : 'unconfirmed'];
+
+/** Whether the ledger row `d` may leave now: in time, from a member who is signed in somewhere and not suspended. */
+export const mayLeave = (now: Date): SQL => sql`(d.deadline > ${now} and (
+  select m.status = 'active' and exists (select from sessions where account_id = m.account_id)
+  from members m where m.account_id = d.account_id))`;
+
+/** Takes back rows that are not to be sent. One whose earlier copy may have arrived stays, so it is never sent anew. */
+export async function withdraw(tx: Database, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await tx.execute(sql`
+    with removed as (delete from mail_deliveries where id = any(${sql.param(ids)}) and not in_doubt)
+    update mail_deliveries set state = 'unconfirmed', cause = 'reply_lost', run_id = null
+    where id = any(${sql.param(ids)}) and in_doubt`);
+}
