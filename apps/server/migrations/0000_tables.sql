@@ -132,6 +132,64 @@ CREATE TABLE "throttles" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mail_allowances" (
+	"account_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"used" integer NOT NULL,
+	CONSTRAINT "mail_allowances_account_id_day_pk" PRIMARY KEY("account_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "mail_deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"deceased_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"kind" text DEFAULT 'invitation' NOT NULL,
+	"state" text NOT NULL,
+	"cause" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"moment" timestamp (3) with time zone,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"tried_at" timestamp (3) with time zone,
+	"in_doubt" boolean DEFAULT false NOT NULL,
+	"counted_on" date,
+	"run_id" uuid,
+	"claim" integer DEFAULT 0 NOT NULL,
+	"unreported" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "mail_deliveries_once" UNIQUE("account_id","service_id","revision","address")
+);
+--> statement-breakpoint
+CREATE TABLE "mail_notices" (
+	"account_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"digest" text NOT NULL,
+	"content" jsonb,
+	CONSTRAINT "mail_notices_account_id_request_id_pk" PRIMARY KEY("account_id","request_id"),
+	CONSTRAINT "mail_notices_in_order" UNIQUE("account_id","service_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "mail_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"started_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"paused_since" timestamp (3) with time zone,
+	"sent" integer DEFAULT 0 NOT NULL,
+	"relay_fault" text
+);
+--> statement-breakpoint
+CREATE TABLE "mail_stops" (
+	"account_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	CONSTRAINT "mail_stops_account_id_address_pk" PRIMARY KEY("account_id","address")
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"account_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -168,6 +226,10 @@ ALTER TABLE "qr_people" ADD CONSTRAINT "qr_people_code_qr_codes_code_fk" FOREIGN
 ALTER TABLE "qr_services" ADD CONSTRAINT "qr_services_code_qr_people_code_fk" FOREIGN KEY ("code") REFERENCES "public"."qr_people"("code") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fault_reports" ADD CONSTRAINT "fault_reports_install_id_reporting_installs_id_fk" FOREIGN KEY ("install_id") REFERENCES "public"."reporting_installs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reporting_installs" ADD CONSTRAINT "reporting_installs_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_allowances" ADD CONSTRAINT "mail_allowances_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_deliveries" ADD CONSTRAINT "mail_deliveries_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_notices" ADD CONSTRAINT "mail_notices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_stops" ADD CONSTRAINT "mail_stops_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_marks" ADD CONSTRAINT "sync_marks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -177,5 +239,10 @@ CREATE INDEX "qr_codes_redeemer" ON "qr_codes" USING btree ("redeemed_by");--> s
 CREATE INDEX "fault_reports_install" ON "fault_reports" USING btree ("install_id");--> statement-breakpoint
 CREATE INDEX "fault_reports_age" ON "fault_reports" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "reporting_installs_account" ON "reporting_installs" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "mail_deliveries_due" ON "mail_deliveries" USING btree ("at","account_id","service_id") WHERE "mail_deliveries"."state" = 'waiting' and "mail_deliveries"."run_id" is null;--> statement-breakpoint
+CREATE INDEX "mail_deliveries_claimed" ON "mail_deliveries" USING btree ("run_id") WHERE "mail_deliveries"."run_id" is not null;--> statement-breakpoint
+CREATE INDEX "mail_deliveries_over_limit" ON "mail_deliveries" USING btree ("account_id") WHERE "mail_deliveries"."state" = 'waiting' and "mail_deliveries"."cause" = 'daily_limit';--> statement-breakpoint
+CREATE INDEX "mail_deliveries_unreported" ON "mail_deliveries" USING btree ("account_id","service_id") WHERE "mail_deliveries"."unreported";--> statement-breakpoint
+CREATE INDEX "mail_notices_with_content" ON "mail_notices" USING btree ("account_id") WHERE "mail_notices"."content" is not null;--> statement-breakpoint
 CREATE INDEX "records_in_order" ON "records" USING btree ("account_id","seq");--> statement-breakpoint
 CREATE INDEX "records_of_person" ON "records" USING btree ("account_id","deceased_id") WHERE "records"."deceased_id" is not null;

@@ -6,6 +6,8 @@ import { createApp } from './http/create-app';
 import { healthRoutes } from './http/health';
 import type { App, Routes } from './http/routes';
 import { webRoutes } from './http/web';
+import { mailRoutes } from './mail/routes';
+import { stopRoutes } from './mail/stop-routes';
 import { mediaRoutes } from './media/routes';
 import { syncRoutes } from './sync/routes';
 
@@ -15,7 +17,9 @@ const FEATURES: Routes[] = [
   diagnosticRoutes,
   companyRoutes,
   healthRoutes,
+  mailRoutes,
   mediaRoutes,
+  stopRoutes,
   syncRoutes,
   webRoutes,
 ];

@@ -5,12 +5,15 @@ import { expireReportsJob } from './diagnostics/expire';
 import { sweepThrottlesJob } from './http/throttle';
 import { createBoss, type Job } from './jobs';
 import { summariseError } from './logger';
+import { sendMailJob, sweepMailAllowancesJob } from './mail/jobs';
 import { sweepPhotosJob } from './media/sweep';
 
 // prettier-ignore
 export const JOBS: readonly Job[] = [
   confirmationMailJob,
   resetMailJob,
+  sendMailJob,
+  sweepMailAllowancesJob,
   sweepPhotosJob,
   sweepSecretsJob,
   expireReportsJob,

@@ -80,7 +80,9 @@ async function readCircumstances(tx: Database, groups: Group[], day: string): Pr
 
 function letterOf({ kind, revision }: Group, known: Circumstances): Letter | undefined {
   if (kind !== 'cancelled' && !stillPlanned(known)) return undefined;
-  const { person, service, previous } = (kind === 'invitation' ? known : (known.notice ?? {})) as Partial<NoticeContent>;
+  const { person, service, previous } = (
+    kind === 'invitation' ? known : (known.notice ?? {})
+  ) as Partial<NoticeContent>;
   if (!person || !service) return undefined;
   const { language, senderName, confirmed, ownerAddress } = known;
   return {

@@ -1,5 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import type { Job } from '../jobs';
+import { doAskedRuns } from './asked-runs';
 import { runMail } from './run';
 import { allowances } from './tables';
 
@@ -15,7 +16,9 @@ export const sendMailJob: Job = {
     // Queued first, so that other workers join in while this one is busy.
     await context.boss.send(sendMailJob.name, {}, { startAfter: RUN_EVERY_SECONDS });
     const end = Date.now() + LONGEST_RUN_MS;
-    const { relayFault, ...tally } = await runMail(context, { shouldStop: () => stopping.aborted || Date.now() > end });
+    const shouldStop = (): boolean => stopping.aborted || Date.now() > end;
+    await doAskedRuns(context, shouldStop);
+    const { relayFault, ...tally } = await runMail(context, { shouldStop });
     if (relayFault) context.log.warn({ code: relayFault }, 'mail relay unavailable');
     if (Object.values(tally).some(Boolean)) context.log.info(tally, 'service e-mails handled');
   },

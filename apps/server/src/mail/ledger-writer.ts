@@ -99,7 +99,7 @@ export class LedgerWriter {
         update mail_deliveries d set
           state = a.state,
           run_id = case when a.state = 'sending' then d.run_id end,
-          cause = case when a.state in ('sending', 'waiting') then coalesce(a.cause, nullif(d.cause, 'reply_lost')) else a.cause end,
+          cause = case when a.state in ('sending', 'waiting') then coalesce(a.cause, d.cause) else a.cause end,
           attempts = d.attempts + (a.cause is not null)::int,
           tried_at = case when a.cause is null then d.tried_at else now() end,
           unreported = a.state = 'sent' and d.revision = 0,

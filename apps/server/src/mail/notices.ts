@@ -43,7 +43,10 @@ export async function queueNotice(
     .for('no key update');
   const noticeRows = rows.filter((row) => row.revision !== INVITATION);
   // News that has not left yet is out of date now.
-  await withdraw(tx, noticeRows.filter(({ state }) => NEVER_ARRIVED.includes(state)).map(({ id }) => id));
+  await withdraw(
+    tx,
+    noticeRows.filter(({ state }) => NEVER_ARRIVED.includes(state)).map(({ id }) => id),
+  );
 
   // Two phones may each report the same change.
   const knowsAlready = (address: string): boolean => {

@@ -59,7 +59,9 @@ export function planService(input: PlanInput): { write: PlannedRow[]; withdraw: 
   const wanted = invitees(input);
   const invitations = rows.filter(({ revision }) => revision === INVITATION);
   const unwanted = ({ kind, address }: LedgerRow): boolean =>
-    kind === 'invitation' ? !wanted.some((entry) => entry.address === address) : kind === 'moved' && !stillPlanned(input);
+    kind === 'invitation'
+      ? !wanted.some((entry) => entry.address === address)
+      : kind === 'moved' && !stillPlanned(input);
   const withdraw = rows.filter((row) => NEVER_ARRIVED.includes(row.state) && unwanted(row)).map(({ id }) => id);
   if (!service) return { write: [], withdraw };
 

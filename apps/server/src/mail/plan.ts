@@ -69,8 +69,15 @@ async function planChanges(tx: Database, accountId: string, changes: RecordChang
     const edited = services.has(id) || people.has(standing.service?.deceasedId ?? '');
     return planService({ ...standing, ...account, rows: rowsOf.get(id) ?? [], edited, now });
   });
-  await withdraw(tx, plans.flatMap((plan) => plan.withdraw));
-  await writePlanned(tx, accountId, plans.flatMap((plan) => plan.write));
+  await withdraw(
+    tx,
+    plans.flatMap((plan) => plan.withdraw),
+  );
+  await writePlanned(
+    tx,
+    accountId,
+    plans.flatMap((plan) => plan.write),
+  );
 }
 
 /** Brings the ledger in step with an upload, inside its transaction and under the account's lock. */

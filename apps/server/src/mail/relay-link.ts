@@ -17,7 +17,8 @@ export class RelayFault extends Error {
 }
 
 // Some relays refuse our login or our host only at RCPT TO, where a 5xx would otherwise blame the address.
-const ABOUT_US = /^53[0-8]|relay(ing)?\b.{0,40}(denied|not (permitted|allowed))|unable to relay|authenticat|(sender address|client host) rejected/i;
+const ABOUT_US =
+  /^53[0-8]|relay(ing)?\b.{0,40}(denied|not (permitted|allowed))|unable to relay|authenticat|(sender address|client host) rejected/i;
 
 function outcomeOf(error: SMTPConnection.SMTPError, bodyLeft: boolean): Outcome {
   const { command, response = '', responseCode = 0 } = error;
@@ -28,7 +29,9 @@ function outcomeOf(error: SMTPConnection.SMTPError, bodyLeft: boolean): Outcome 
   if (responseCode < 500) return { state: 'waiting', cause: 'deferred' };
   if (command === 'MAIL FROM') throw new RelayFault(error);
   if (command !== 'RCPT TO') return { state: 'failed', cause: 'message_refused' };
-  return ABOUT_US.test(response) ? { state: 'waiting', cause: 'relay_unavailable' } : { state: 'failed', cause: 'address_refused' };
+  return ABOUT_US.test(response)
+    ? { state: 'waiting', cause: 'relay_unavailable' }
+    : { state: 'failed', cause: 'address_refused' };
 }
 
 /** One logged-in connection to the relay, which sends one message at a time. */

@@ -15,7 +15,7 @@ export async function heedMailLostInRestore(tx: Database, accountId: string, upl
     update mail_deliveries d set state = 'sent_earlier', cause = null, at = now(), run_id = null
     from json_to_recordset(${JSON.stringify(claims)}) as claimed (id uuid, at timestamptz)
     where (d.account_id, d.service_id, d.revision) = (${accountId}, claimed.id, 0)
-      and d.state = 'waiting' and not d.in_doubt
+      and (d.state = 'waiting' or d.state = 'unconfirmed' and d.cause is null) and not d.in_doubt
       and exists (select from mail_runs where claimed.at between paused_since and started_at)
       and not exists (
         select from mail_deliveries known

@@ -1,9 +1,10 @@
 import { parseArgs } from 'node:util';
 import { instantSchema } from '@memorial/core';
-import { readConfig, StartupError } from '../config';
+import { readConfig, StartupError, type Config } from '../config';
 import { openContext } from '../context';
 import { summariseError } from '../logger';
-import { runMail } from './run';
+import { askServerToRun } from './asked-runs';
+import { runMail, type RunSummary } from './run';
 
 function readMoment(production: boolean): Date | undefined {
   let at: string | undefined;
@@ -20,21 +21,20 @@ function readMoment(production: boolean): Date | undefined {
   return new Date(moment);
 }
 
+async function runHere(config: Config, at?: Date): Promise<RunSummary> {
+  const context = await openContext(config);
+  const shouldStop = (): boolean => process.exitCode === 1;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => (process.exitCode = 1));
+  return runMail(context, { at, shouldStop }).finally(() => context.close());
+}
+
 try {
   const config = readConfig();
   const at = readMoment(config.production);
-  const context = await openContext(config);
-  let interrupted = false;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => (interrupted = true));
-  try {
-    const summary = await runMail(context, { now: () => at ?? new Date(), shouldStop: () => interrupted });
-    const { sent, retrying, failed, unconfirmed, relayFault } = summary;
-    console.log(`${sent} sent, ${retrying} to retry, ${failed} refused, ${unconfirmed} unconfirmed`);
-    if (relayFault) console.log(`The relay is unavailable (${relayFault}). What is due waits for the next run.`);
-    if (interrupted) process.exitCode = 1;
-  } finally {
-    await context.close();
-  }
+  const fromServer = config.databaseUrl ? undefined : await askServerToRun(config.dataDir, at);
+  const { sent, retrying, failed, unconfirmed, relayFault } = fromServer ?? (await runHere(config, at));
+  console.log(`${sent} sent, ${retrying} to retry, ${failed} refused, ${unconfirmed} unconfirmed`);
+  if (relayFault) console.log(`The relay is unavailable (${relayFault}). What is due waits for the next run.`);
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : summariseError(error));
   process.exitCode = 1;

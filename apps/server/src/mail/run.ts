@@ -11,7 +11,8 @@ import { smtpOptions } from './smtp-options';
 import { eraseSpentNotices, markMissed, markRelayUnavailable, releaseOverflow, reportSent } from './upkeep';
 
 export interface RunOptions {
-  now?: () => Date;
+  /** Run as of this moment, and not by the clock. */
+  at?: Date;
   /** Asked between batches. Once it is true, the run finishes the messages in flight and ends. */
   shouldStop?: () => boolean;
 }
@@ -39,8 +40,9 @@ async function workRemains(db: Database, runId: string, now: Date): Promise<'due
 /** Sends until nothing is due. Any number of runs may overlap, in any number of processes. */
 export async function runMail(
   { db, config }: Pick<ServerContext, 'db' | 'config'>,
-  { now = () => new Date(), shouldStop = () => false }: RunOptions = {},
+  { at, shouldStop = () => false }: RunOptions = {},
 ): Promise<RunSummary> {
+  const now = (): Date => at ?? new Date();
   const smtp = smtpOptions(config.smtpUrl, config.production);
   const run = await openRun(db);
   const ledger = new LedgerWriter(db, run.id, now);

@@ -85,9 +85,11 @@ export const notices = pgTable(
   ],
 );
 
-export const stops = pgTable('mail_stops', { accountId: ownedByAccount(), address: text('address').notNull() }, (table) => [
-  primaryKey({ columns: [table.accountId, table.address] }),
-]);
+export const stops = pgTable(
+  'mail_stops',
+  { accountId: ownedByAccount(), address: text('address').notNull() },
+  (table) => [primaryKey({ columns: [table.accountId, table.address] })],
+);
 
 /** Messages used of an account's allowance, by day in Japan. */
 export const allowances = pgTable(

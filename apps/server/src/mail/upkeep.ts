@@ -57,7 +57,7 @@ const REPORTABLE = sql`d.unreported and (
 
 /** Sets `emailSentAt` on each service that has a sent invitation and none still waiting. */
 export async function reportSent(db: Database): Promise<void> {
-  for (let more = true; more; ) {
+  for (let more = true; more;) {
     more = await db.transaction(async (tx) => {
       const { rows: locked } = await tx.execute<{ id: string }>(sql`
         select id from accounts

@@ -4,6 +4,7 @@ import { lockAccount } from '../accounts/lock';
 import { accounts } from '../accounts/tables';
 import type { Database } from '../db/database';
 import { notSignedIn } from '../http/access';
+import { planMail } from '../mail/plan';
 import { acceptRecords, type RecordChange } from './accept';
 import { formatCursor, readHead, readPosition } from './cursor';
 import { readBatch } from './read-batch';
@@ -28,6 +29,7 @@ export async function push(db: Database, accountId: string, body: PushBody, sinc
     const head = await writeRecords(tx, accountId, oldHead, changes);
     const altered = changes.filter(({ record, previous }) => record !== previous);
     if (altered.length > 0) await followChanges(tx, accountId, altered);
+    await planMail(tx, accountId, { sent: batch.sent, altered, now });
     return {
       rejected: [...batch.rejected, ...rejected],
       // A cursor that cannot be honoured goes back as it came, so that the next pull answers `reset`.
