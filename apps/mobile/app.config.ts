@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import privacyManifests from './privacy-manifest.json';
 
 const GROUND = '#000000';
 const APP_ID = process.env.APP_ID ?? 'jp.example.memorialreminder';
@@ -36,6 +37,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     // AsyncStorage leaves itself out of the phone's backups unless told otherwise.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    privacyManifests,
   },
   android: {
     package: APP_ID,

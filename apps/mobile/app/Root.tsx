@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PillButton } from '@/components/button/PillButton';
+import { CrashBoundary } from '@/components/data/CrashBoundary';
 import { TroublePage } from '@/components/layout/TroublePage';
 import { DialogHost } from '@/components/modal/DialogHost';
 import { ToastHost } from '@/components/modal/ToastHost';
@@ -42,14 +43,16 @@ export function Root(): ReactElement {
       <QueryClientProvider client={queryClient}>
         <View style={tw`flex-1 overflow-hidden bg-ground`}>
           <StatusBar style="light" />
-          {ready && records === 'open' && <Navigation />}
-          {ready && records === 'failed' && (
-            <TroublePage title={t('common.openFailed.title')} message={t('common.openFailed.message')}>
-              <PillButton label={t('common.retry')} onPress={() => tryOpening().then(setRecords)} />
-            </TroublePage>
-          )}
-          <DialogHost />
-          <ToastHost />
+          <CrashBoundary>
+            {ready && records === 'open' && <Navigation />}
+            {ready && records === 'failed' && (
+              <TroublePage title={t('common.openFailed.title')} message={t('common.openFailed.message')}>
+                <PillButton label={t('common.retry')} onPress={() => tryOpening().then(setRecords)} />
+              </TroublePage>
+            )}
+            <DialogHost />
+            <ToastHost />
+          </CrashBoundary>
         </View>
       </QueryClientProvider>
     </SafeAreaProvider>

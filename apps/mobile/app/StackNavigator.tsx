@@ -12,6 +12,8 @@ import { ReminderCheckScreen } from './settings/ReminderCheckScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { TabNavigator } from './TabNavigator';
 import { MemberFormScreen } from './tree/MemberFormScreen';
+import { FaultReportsScreen } from './your-data/FaultReportsScreen';
+import { HeldDataScreen } from './your-data/HeldDataScreen';
 import { YourDataScreen } from './your-data/YourDataScreen';
 
 const QrScanScreen = lazy(async () => ({ default: (await import('./qr/QrScanScreen')).QrScanScreen }));
@@ -38,6 +40,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ReminderCheck" component={ReminderCheckScreen} />
 
       <Stack.Screen name="YourData" component={YourDataScreen} />
+      <Stack.Screen name="HeldData" component={HeldDataScreen} />
+      <Stack.Screen name="FaultReports" component={FaultReportsScreen} />
 
       <Stack.Screen name="QrScan" component={QrScanScreen} />
       <Stack.Screen name="Announcements" component={AnnouncementsScreen} />

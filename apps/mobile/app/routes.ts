@@ -20,6 +20,8 @@ export type StackParams = {
   ReminderCheck: undefined;
 
   YourData: undefined;
+  HeldData: undefined;
+  FaultReports: undefined;
 
   QrScan: undefined;
   Announcements: undefined;

@@ -1,6 +1,56 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { ScreenProps } from '@/app/routes';
+import { PillButton } from '@/components/button/PillButton';
+import { MemberFacts } from '@/components/data/MemberFacts';
+import { SaveCopyButton } from '@/components/data/SaveCopyButton';
+import { SignedInPhones } from '@/components/data/SignedInPhones';
+import { ToggleRow } from '@/components/input/ToggleRow';
+import { LinkRow } from '@/components/item/LinkRow';
+import { Panel, Rule } from '@/components/layout/Panel';
 import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Words } from '@/components/text/Words';
+import { restoreCopy } from '@/context/backup';
+import { reporter } from '@/context/diagnostics';
+import { useAction } from '@/hooks/useAction';
+import { useProfile } from '@/hooks/useProfile';
 
-export function YourDataScreen(): ReactElement {
-  return <Screen title="YourData">{null}</Screen>;
+export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { sending, sent, waiting } = useStore(reporter.log);
+  const [restore, restoring] = useAction(restoreCopy, () => t('backup.restoreFailed'));
+  const [setSending] = useAction(async (on: boolean) => reporter.setSending(on));
+
+  return (
+    <Screen title={t('yourData.title')}>
+      <Panel>
+        <Words>{t(profile ? 'yourData.whereSignedIn' : 'yourData.whereSignedOut')}</Words>
+        <Rule />
+        <LinkRow label={t('yourData.held.title')} onPress={() => navigation.navigate('HeldData')} />
+      </Panel>
+
+      <Section title={t('backup.title')}>
+        <Words tone="secondary">{t('backup.about')}</Words>
+        <SaveCopyButton />
+        <PillButton label={t('backup.restore')} look="outline" busy={restoring} onPress={restore} />
+      </Section>
+
+      {profile && <MemberFacts profile={profile} />}
+      {profile && <SignedInPhones accountId={profile.account.id} />}
+
+      <Section title={t('reports.title')}>
+        <Words tone="secondary">{t('reports.about')}</Words>
+        <ToggleRow label={t('reports.send')} value={sending} onChange={setSending} />
+        <Rule />
+        <LinkRow
+          label={t('reports.see')}
+          detail={t('reports.counts', { sent: sent.length, waiting: waiting.length })}
+          onPress={() => navigation.navigate('FaultReports')}
+        />
+      </Section>
+    </Screen>
+  );
 }

@@ -8,7 +8,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: (algorithm: string, bytes: Uint8Array) => require('node:crypto').subtle.digest(algorithm, bytes),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: new Proxy({}, { get: (_actions, name) => `android.settings.${String(name)}` }),

@@ -1,0 +1,44 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Panel, Rule } from '@/components/layout/Panel';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Words } from '@/components/text/Words';
+
+function Place({
+  title,
+  items,
+}: {
+  title: string;
+  items: Record<string, { what: string; why: string }>;
+}): ReactElement {
+  return (
+    <Section title={title}>
+      {Object.values(items).map(({ what, why }, place) => (
+        <Fragment key={what}>
+          {place > 0 && <Rule />}
+          <View accessible>
+            <Words type="strong">{what}</Words>
+            <Words tone="secondary">{why}</Words>
+          </View>
+        </Fragment>
+      ))}
+    </Section>
+  );
+}
+
+export function HeldDataScreen(): ReactElement {
+  const { t } = useTranslation();
+  const held = t('yourData.held', { returnObjects: true });
+  return (
+    <Screen title={held.title}>
+      <Place title={held.onPhone} items={held.phone} />
+      <Place title={held.onServer} items={held.server} />
+      <Panel>
+        <Words>{held.noTracking}</Words>
+        <Words>{held.deletion}</Words>
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { defineText } from './define-text';
+
+export const backup = defineText(
+  {
+    title: 'A copy of your records',
+    about:
+      'One file holds all your records and photos. It needs no account. Anyone who has the file can read it, so keep it somewhere safe.',
+    save: 'Save a copy',
+    saveFailed: 'The copy could not be made. Check that the phone has free space, then try again.',
+    photosMissing: {
+      title_one: '{{count}} photo is not on this phone',
+      title_other: '{{count}} photos are not on this phone',
+      message:
+        'The copy would hold everything else. Photos kept with your account come down while you are signed in and online.',
+      confirm: 'Save without them',
+    },
+    restore: 'Restore from a copy',
+    restoreFailed:
+      'The restore could not be finished. Nothing was lost. Check that the phone has free space, then restore again.',
+    ask: 'Restore the copy of {{date}}?',
+    comes: 'Added or brought up to date:',
+    counts: {
+      deceased: 'People: {{count}}',
+      services: 'Memorial services: {{count}}',
+      notifyEmails: 'E-mail addresses: {{count}}',
+      treeMembers: 'Family tree members: {{count}}',
+      treeLinks: 'Family tree links: {{count}}',
+      photos: 'Photos: {{count}}',
+      settings: 'Reminder and language settings',
+    },
+    deletedSince: 'Deleted after the copy was made:',
+    andMore: 'and {{count}} more',
+    keepsLater: 'Edits that you made later are kept.',
+    otherAccount: 'This copy comes from another account. Its records will be added to yours.',
+    confirm: 'Restore',
+    withDeleted: 'Restore, with the deleted ones',
+    withoutDeleted: 'Restore, without the deleted ones',
+    restored: 'Your records have been restored',
+    nothingNew: 'There is nothing to restore',
+    nothingNewMessage: 'This phone already has the records in this copy, or later ones.',
+    refused: {
+      title: 'This file cannot be restored',
+      foreign: 'It is not a copy saved by this app. Choose a file whose name begins with “memorial-records”.',
+      damaged: 'It is damaged or incomplete. Fetch it again from where you keep it, or choose another copy.',
+      newer: 'It was saved by a newer version of this app. Please update the app first.',
+      tooLarge: 'It is larger than any copy that this app saves.',
+      unchanged: 'Nothing on this phone has been changed.',
+    },
+  },
+  {
+    title: '記録の控え',
+    about:
+      'すべての記録と写真を、ひとつのファイルに保存します。会員でなくても使えます。ファイルはどなたでも読めますので、安全な場所に保管してください。',
+    save: '控えを保存する',
+    saveFailed: '控えを作れませんでした。端末の空き容量を確かめて、もう一度お試しください。',
+    photosMissing: {
+      title_other: 'この端末にない写真が{{count}}枚あります',
+      message:
+        'そのほかの内容は、すべて控えに入ります。お預かりしている写真は、ログインしてインターネットにつなぐと届きます。',
+      confirm: 'このまま保存する',
+    },
+    restore: '控えから戻す',
+    restoreFailed:
+      '最後まで戻せませんでした。失われた記録はありません。端末の空き容量を確かめて、もう一度お試しください。',
+    ask: '{{date}}の控えから戻しますか',
+    comes: '追加・更新されるもの',
+    counts: {
+      deceased: '故人：{{count}}名',
+      services: '法要：{{count}}件',
+      notifyEmails: 'メールアドレス：{{count}}件',
+      treeMembers: '家系図の方：{{count}}名',
+      treeLinks: '家系図のつながり：{{count}}件',
+      photos: '写真：{{count}}枚',
+      settings: '通知と言語の設定',
+    },
+    deletedSince: '控えを作ったあとに削除されたもの',
+    andMore: 'ほか{{count}}件',
+    keepsLater: 'あとから変更した内容は、そのまま残ります。',
+    otherAccount: 'この控えは別のアカウントのものです。記録は、今のアカウントに追加されます。',
+    confirm: '控えから戻す',
+    withDeleted: '削除したものも戻す',
+    withoutDeleted: '削除したもの以外を戻す',
+    restored: '記録を戻しました',
+    nothingNew: '戻すものはありません',
+    nothingNewMessage: 'この端末には、控えと同じか、より新しい記録があります。',
+    refused: {
+      title: 'このファイルからは戻せません',
+      foreign: 'このアプリで保存した控えではありません。名前が「memorial-records」で始まるファイルを選んでください。',
+      damaged: 'ファイルが壊れているか、一部が欠けています。保管先から取り出し直すか、別の控えを選んでください。',
+      newer: '新しい版のアプリで保存された控えです。先にアプリを更新してください。',
+      tooLarge: 'このアプリの控えとしては、大きすぎるファイルです。',
+      unchanged: 'この端末の記録は変わっていません。',
+    },
+  },
+);

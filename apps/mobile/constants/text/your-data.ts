@@ -1,0 +1,149 @@
+import { defineText } from './define-text';
+
+export const yourData = defineText(
+  {
+    title: 'Your data',
+    whereSignedIn: 'Your records are kept on this phone, and with your account on the company’s server.',
+    whereSignedOut: 'You are not signed in, so this phone sends none of your records anywhere.',
+    details: {
+      title: 'Your details',
+      fullName: 'Name',
+      reading: 'Reading',
+      birthDate: 'Date of birth',
+      phone: 'Phone',
+      email: 'E-mail (your ID)',
+      memberNo: 'Member number',
+      consentAt: 'Consent given',
+      accountId: 'Account number',
+    },
+    phones: {
+      title: 'Signed-in phones',
+      unnamed: 'Phone or browser',
+      current: 'This phone',
+      signedInAt: 'Signed in {{date}}',
+      lastSeenAt: 'Last used {{date}}',
+      signOut: 'Sign out',
+      signOutNamed: 'Sign out: {{name}}',
+      ask: 'Sign out “{{name}}”?',
+      askMessage: 'It will no longer receive or change your records. What it already holds stays on it.',
+      done: 'That phone has been signed out',
+    },
+    held: {
+      title: 'What is kept, and why',
+      onPhone: 'On this phone',
+      onServer: 'On the company’s server',
+      phone: {
+        records: {
+          what: 'Your records and photos',
+          why: 'To remind you, also without a connection. They stay until you delete them or remove the app, and are part of the phone’s own backup.',
+        },
+        signIn: {
+          what: 'Your member card and sign-in',
+          why: 'So that you stay signed in. Your password is not kept on the phone.',
+        },
+        news: { what: 'Announcements and coupons', why: 'To show them offline, and which ones you have read.' },
+      },
+      server: {
+        member: {
+          what: 'Your member details, if you join',
+          why: 'Name, reading, date of birth, phone and e-mail, for your membership and to sign you in. The company’s staff can see them.',
+        },
+        records: {
+          what: 'Your records and photos, once you sign in',
+          why: 'To bring them back on a new phone.',
+        },
+        mail: {
+          what: 'Relatives’ addresses and the e-mails sent',
+          why: 'To send each service e-mail once, and to respect a request to stop. They are never used for advertising.',
+        },
+        phones: {
+          what: 'Your signed-in phones',
+          why: 'The model and when it was last used, so that you can sign out a lost one.',
+        },
+        reports: {
+          what: 'Fault reports',
+          why: 'To mend faults. They are kept for 90 days, and tied to your account if you are signed in.',
+        },
+        qr: {
+          what: 'QR codes that you have used',
+          why: 'So that a code works only once. The record behind a code is the company’s own, and stays with it.',
+        },
+      },
+      deletion:
+        'Deleting your account, in Settings, removes what the server holds about you. The records on this phone stay.',
+      noTracking: 'The app does not track you, and nothing is passed to advertisers or partner shops.',
+    },
+  },
+  {
+    title: 'お客様のデータ',
+    whereSignedIn: '記録は、この端末と、運営会社のサーバーに保存されています。',
+    whereSignedOut: 'ログインしていないため、この端末の記録はどこにも送られません。',
+    details: {
+      title: 'ご登録の内容',
+      fullName: 'お名前',
+      reading: 'ふりがな',
+      birthDate: '生年月日',
+      phone: '電話番号',
+      email: 'メールアドレス（ID）',
+      memberNo: '会員番号',
+      consentAt: '同意した日',
+      accountId: 'アカウントの識別番号',
+    },
+    phones: {
+      title: 'ログイン中の端末',
+      unnamed: '端末またはブラウザー',
+      current: 'この端末',
+      signedInAt: 'ログイン：{{date}}',
+      lastSeenAt: '最後の利用：{{date}}',
+      signOut: 'ログアウト',
+      signOutNamed: 'ログアウト：{{name}}',
+      ask: '「{{name}}」をログアウトしますか',
+      askMessage: 'その端末では、記録の受け取りや変更ができなくなります。すでに入っている記録は、その端末に残ります。',
+      done: '端末をログアウトしました',
+    },
+    held: {
+      title: '保存する内容と目的',
+      onPhone: 'この端末に保存するもの',
+      onServer: '運営会社が保存するもの',
+      phone: {
+        records: {
+          what: '記録と写真',
+          why: '通信がなくても通知をお届けするためです。削除するか、アプリを消すまで残ります。端末のバックアップにも含まれます。',
+        },
+        signIn: {
+          what: '会員証とログインの情報',
+          why: 'ログインしたままお使いいただくためです。パスワードは端末に保存しません。',
+        },
+        news: { what: 'お知らせとクーポン', why: '通信がなくても表示し、読んだものを見分けるためです。' },
+      },
+      server: {
+        member: {
+          what: '会員情報（入会した場合）',
+          why: 'お名前、ふりがな、生年月日、電話番号、メールアドレスを、会員の管理とログインに使います。運営会社の担当者が確認できます。',
+        },
+        records: {
+          what: '記録と写真（ログインした場合）',
+          why: '機種変更のあとに、元どおりに戻すためです。',
+        },
+        mail: {
+          what: 'ご親族のアドレスと送信の履歴',
+          why: '案内メールを一度だけ送り、配信停止のご希望を守るためです。広告には使いません。',
+        },
+        phones: {
+          what: 'ログイン中の端末',
+          why: 'なくした端末をログアウトできるよう、機種名と最後に使った日時を保存します。',
+        },
+        reports: {
+          what: '不具合の報告',
+          why: '不具合を直すためです。90日間保存し、ログイン中はアカウントに結び付けます。',
+        },
+        qr: {
+          what: '使用したQRコード',
+          why: '同じコードを二度使えないようにするためです。コードに登録された内容は、運営会社の記録として残ります。',
+        },
+      },
+      deletion: '設定からアカウントを削除すると、サーバーにあるお客様のデータは消えます。この端末の記録は残ります。',
+      noTracking: 'お客様の行動を追跡することや、広告会社・提携店にデータを渡すことはありません。',
+    },
+  },
+);

@@ -1,0 +1,3 @@
+import { startDiagnostics } from './diagnostics';
+
+startDiagnostics();

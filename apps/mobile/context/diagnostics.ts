@@ -1,0 +1,53 @@
+import { onlineManager } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { osVersion } from 'expo-device';
+import { AppState, Platform } from 'react-native';
+import { VERSION_NUMBER, type FaultReport } from '@memorial/core';
+import { navigationRef } from '@/app/routes';
+import { createReporter } from '@/data/diagnostics/reporter';
+import { catchCrashes } from '@/device/crash-hooks';
+import { reportFile } from '@/device/report-file';
+import { api } from './api';
+import { onFault, reportFault } from './faults';
+
+const asVersion = (text?: string | null): string | null => (text && VERSION_NUMBER.test(text) ? text : null);
+
+export const reporter = createReporter({
+  file: reportFile,
+  api,
+  newId: randomUUID,
+  build: {
+    appVersion: asVersion(Constants.expoConfig?.version),
+    os: Platform.OS as FaultReport['os'],
+    osVersion: asVersion(osVersion),
+  },
+});
+
+export function noteScreen(): void {
+  if (navigationRef.isReady()) reporter.noteScreen(navigationRef.getCurrentRoute()?.name);
+}
+
+/** Not one of the features: it starts before them, and goes on when the records or the screens have failed. */
+export function startDiagnostics(): () => void {
+  reporter.open();
+  void reporter.send();
+
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'background') reporter.note('background');
+    if (state !== 'active') return;
+    reporter.note('foreground');
+    void reporter.send();
+  });
+  const stops = [
+    onFault(reporter.report),
+    catchCrashes(reportFault),
+    navigationRef.addListener('state', noteScreen),
+    () => appState.remove(),
+    onlineManager.subscribe((online) => {
+      reporter.note(online ? 'online' : 'offline');
+      if (online) void reporter.send();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

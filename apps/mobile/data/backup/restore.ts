@@ -1,0 +1,50 @@
+import { photoIdOf, type SyncedRecord } from '@memorial/core';
+import type { PhotoFiles } from '../photos/photo-files';
+import { photoIdsInUse } from '../photos/sweep';
+import type { RecordEditor } from '../store/record-editor';
+import type { RecordStore } from '../store/record-store';
+import type { Backup } from './format';
+import { planRestore, type Step } from './plan-restore';
+
+export interface RestoreParts {
+  store: RecordStore;
+  editor: Pick<RecordEditor, 'stampAfter'>;
+  photos: Pick<PhotoFiles, 'list' | 'write'>;
+}
+
+export interface RestorePreview {
+  steps: Step[];
+  /** The file's photos that would be shown and that this phone lacks. */
+  photoIds: string[];
+}
+
+const photoOf = (record: SyncedRecord): string[] =>
+  'photoUrl' in record && record.photoUrl ? [photoIdOf(record.photoUrl)] : [];
+
+export async function previewRestore(
+  { store, editor, photos }: RestoreParts,
+  backup: Backup,
+  revive: boolean,
+): Promise<RestorePreview> {
+  const onPhone = new Set(await photos.list());
+  const steps = planRestore(store.entries(), backup.records, { revive, stampAfter: editor.stampAfter });
+  const shown = new Set([
+    ...photoIdsInUse(store.state.getState().records),
+    ...steps.flatMap(({ record }) => photoOf(record)),
+  ]);
+  return { steps, photoIds: [...backup.photos.keys()].filter((id) => shown.has(id) && !onPhone.has(id)) };
+}
+
+/** If it fails part of the way, nothing is lost, and running it again completes it. */
+export async function restoreBackup(parts: RestoreParts, backup: Backup, revive: boolean): Promise<void> {
+  const { store, editor, photos } = parts;
+  const wanted = new Set((await previewRestore(parts, backup, revive)).photoIds);
+  for (const [id, bytes] of backup.photos) if (wanted.has(id)) await photos.write(id, bytes);
+  // Planned afresh, since a sync may have run meanwhile. People are written last, as iOS can stop between two rows:
+  // once a person is back, the addresses that went with them can no longer be told from the others.
+  await store.transact((entries) =>
+    planRestore(entries, backup.records, { revive, stampAfter: editor.stampAfter })
+      .reverse()
+      .map(({ outcome, ...write }) => write),
+  );
+}
