@@ -1,3 +1,12 @@
+import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { fromRoot, runExpo } from './expo';
 
-runExpo(['export', '--platform', 'web', '--output-dir', fromRoot('dist/web')]);
+runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', fromRoot('dist/web')]);
+
+// The maps are for `npm run stack`. They are neither served nor packed.
+const scripts = fromRoot('dist/web/_expo/static/js/web');
+const maps = fromRoot('dist/maps');
+rmSync(maps, { recursive: true, force: true });
+mkdirSync(maps);
+for (const name of readdirSync(scripts)) if (name.endsWith('.map')) renameSync(join(scripts, name), join(maps, name));
