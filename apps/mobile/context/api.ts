@@ -1,17 +1,13 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createApiClient, failureCode } from '@/data/api/client';
-import { session } from './session';
+import { sessionKeeper } from './session';
 import { i18n } from './translation';
 
 /** Empty in the browser build that the backend serves itself. */
 export const API_URL: string = Platform.OS === 'web' ? '' : (Constants.expoConfig?.extra?.backendUrl ?? '');
 
-export const api = createApiClient({
-  baseUrl: API_URL,
-  token: () => session.getState().token,
-  onTokenRefused: () => session.setState({ token: undefined, profile: undefined }),
-});
+export const api = createApiClient({ baseUrl: API_URL, session: sessionKeeper });
 
 /** What to say of a failed call that the screen has no better words for. */
 export const describeCallFailure = (error: unknown): string =>

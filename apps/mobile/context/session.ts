@@ -1,10 +1,8 @@
-import { createStore } from 'zustand/vanilla';
-import type { Profile } from '@memorial/core';
+import { createSessionKeeper } from '@/data/account/session';
+import { tokenVault } from '@/device/token-vault';
+import { store } from './records';
 
-export interface Session {
-  token?: string;
-  /** Present while this phone is signed in. */
-  profile?: Profile;
-}
+export const sessionKeeper = createSessionKeeper({ store, vault: tokenVault });
 
-export const session = createStore<Session>(() => ({}));
+/** Who is signed in, known as soon as the records are open. */
+export const session = sessionKeeper.state;

@@ -1,6 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LapsedNotice } from '@/components/account/BackupNotice';
+import { JoinForm } from '@/components/account/JoinForm';
+import { MemberArea } from '@/components/account/MemberArea';
 import { Screen } from '@/components/layout/Screen';
+import { useProfile } from '@/hooks/useProfile';
 
 export function ClubScreen(): ReactElement {
-  return <Screen title="Club">{null}</Screen>;
+  const { t } = useTranslation();
+  const profile = useProfile();
+  // The key brings the page back to its top, where the new card is.
+  return (
+    <Screen key={profile?.account.id} title={t('club.title')}>
+      <LapsedNotice />
+      {profile ? <MemberArea profile={profile} /> : <JoinForm />}
+    </Screen>
+  );
 }

@@ -1,6 +1,46 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { currentPassword, emailAddress } from '@memorial/core';
+import { EmailField, PasswordField } from '@/components/account/CredentialFields';
+import { ForgotPasswordLink } from '@/components/account/ForgotPasswordLink';
+import { SubmitButton } from '@/components/account/SubmitButton';
+import { Notice } from '@/components/item/Notice';
 import { Screen } from '@/components/layout/Screen';
+import { Words } from '@/components/text/Words';
+import { account } from '@/context/account';
+import { RECORDS_OWNER } from '@/data/account/account';
+import { SIGN_IN_LAPSED } from '@/data/account/session';
+import { useAccountForm } from '@/hooks/useAccountForm';
+import { useFinish } from '@/hooks/useFinish';
+import { useLocalValue } from '@/hooks/useLocalValue';
+import { useLanguage } from '@/hooks/useSettings';
 
 export function SignInScreen(): ReactElement {
-  return <Screen title="SignIn">{null}</Screen>;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const finish = useFinish();
+  const lapsed = useLocalValue(SIGN_IN_LAPSED);
+  const form = useAccountForm(
+    z.object({ email: emailAddress(language), password: currentPassword(language) }),
+    { email: useLocalValue(RECORDS_OWNER)?.email ?? '', password: '' },
+    async (credentials) => (await account.signIn(credentials)) && finish(t('account.signIn.done')),
+  );
+  const { control } = form;
+  const email = useWatch({ control, name: 'email' });
+
+  return (
+    <Screen title={t('account.signIn.title')}>
+      {lapsed ? (
+        <Notice title={t('account.lapsed.title')} message={t('account.lapsed.message')} />
+      ) : (
+        <Words>{t('account.signIn.intro')}</Words>
+      )}
+      <EmailField control={control} name="email" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('password')} />
+      <PasswordField control={control} name="password" returnKeyType="go" onSubmitEditing={form.submit} />
+      <SubmitButton form={form} label={t('account.signIn.title')} />
+      <ForgotPasswordLink email={email} />
+    </Screen>
+  );
 }

@@ -1,7 +1,9 @@
 import axios, { isAxiosError, type AxiosAdapter, type AxiosError, type AxiosInstance } from 'axios';
+import type { ZodType } from 'zod';
 import { errorBodySchema, type ErrorCode } from '@memorial/core';
+import type { SessionKeeper } from '../account/session';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 /** Every failed call. It carries a code and nothing that the user typed, so it is safe to report. */
 export class ApiFailure extends Error {
@@ -15,11 +17,18 @@ export class ApiFailure extends Error {
   }
 }
 
+/** No answer in the time allowed, as opposed to no connection at all. */
+export class ApiTimeout extends ApiFailure {
+  constructor() {
+    super('offline');
+  }
+}
+
 export const failureCode = (error: unknown): ApiFailure['code'] | undefined =>
   error instanceof ApiFailure ? error.code : undefined;
 
-function failureOf({ response }: AxiosError): ApiFailure {
-  if (!response) return new ApiFailure('offline');
+function failureOf({ response, code }: AxiosError): ApiFailure {
+  if (!response) return code === 'ETIMEDOUT' ? new ApiTimeout() : new ApiFailure('offline');
   const refusal = errorBodySchema.safeParse(response.data).data?.error;
   if (refusal) return new ApiFailure(refusal.code as ErrorCode, refusal.field);
   // A download's refusal arrives as bytes, and a proxy's as a page.
@@ -28,28 +37,46 @@ function failureOf({ response }: AxiosError): ApiFailure {
   );
 }
 
+/** A 200 that is not our answer comes from something in between, such as a hotel's sign-in page. */
+export function readAnswer<Answer>(schema: ZodType<Answer>, { data }: { data: unknown }): Answer {
+  const answer = schema.safeParse(data);
+  if (!answer.success) throw new ApiFailure('unavailable');
+  return answer.data;
+}
+
+const BEARER = 'Bearer ';
+
+export const withToken = (token: string): { headers: { Authorization: string } } => ({
+  headers: { Authorization: BEARER + token },
+});
+
 interface ClientParts {
   baseUrl: string;
-  token(): string | undefined;
-  onTokenRefused(): void;
+  session: Pick<SessionKeeper, 'token' | 'refused'>;
   adapter?: AxiosAdapter;
 }
 
-export function createApiClient({ baseUrl, token, onTokenRefused, adapter }: ClientParts): AxiosInstance {
-  // The token must never follow an address that came from a record.
-  const client = axios.create({ baseURL: baseUrl, allowAbsoluteUrls: false, timeout: TIMEOUT_MS, adapter });
-  const bearer = (): string | undefined => token() && `Bearer ${token()}`;
+export function createApiClient({ baseUrl, session, adapter }: ClientParts): AxiosInstance {
+  const client = axios.create({
+    baseURL: baseUrl,
+    // The token must never follow an address that came from a record.
+    allowAbsoluteUrls: false,
+    timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    adapter,
+  });
 
-  client.interceptors.request.use((request) => {
-    request.headers.Authorization ??= bearer();
+  client.interceptors.request.use(async (request) => {
+    // Public calls must work while the token cannot be read.
+    const token = await session.token().catch(() => undefined);
+    if (token) request.headers.Authorization ??= BEARER + token;
     return request;
   });
-  client.interceptors.response.use(undefined, (error: unknown) => {
+  client.interceptors.response.use(undefined, async (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const failure = failureOf(error);
-    // A late answer to an earlier sign-in says nothing about the present one.
-    const sentCurrentToken = bearer() !== undefined && error.config?.headers.Authorization === bearer();
-    if (failure.code === 'unauthorized' && sentCurrentToken) onTokenRefused();
+    const sent = error.config?.headers.Authorization;
+    if (failure.code === 'unauthorized' && typeof sent === 'string') await session.refused(sent.slice(BEARER.length));
     throw failure;
   });
   return client;

@@ -1,6 +1,7 @@
 import { RECORD_SCHEMAS, stampAfter, type LiveRecord, type RecordKind } from '@memorial/core';
 import { CLOCK_OFFSET } from './local-values';
 import type { RecordStore, Write } from './record-store';
+import type { Draft, Entry } from './rows';
 import { liveRecords, type Entries } from './visible-records';
 
 export type Fields<Kind extends RecordKind> = Partial<Omit<LiveRecord<Kind>, 'id' | 'updatedAt' | 'deleted'>>;
@@ -24,16 +25,20 @@ export interface RecordEditor {
 export function createRecordEditor(store: RecordStore, now: () => number = () => Date.now()): RecordEditor {
   const stampNow = (previous?: string): string => stampAfter(previous, now() + store.readLocal(CLOCK_OFFSET));
 
+  function draftOver(entry?: Entry): Draft {
+    return { madeAt: now(), after: entry?.draft ? entry.draft.after : entry?.record.updatedAt };
+  }
+
   function edited(entries: Entries, { kind, id, fields, defaults }: Edit): Write {
     const current = entries[kind].get(id)?.record;
     const updatedAt = stampNow(current?.updatedAt);
     const record = RECORD_SCHEMAS[kind].parse({ ...defaults, ...current, ...fields, id, updatedAt, deleted: false });
-    return { kind, record, pending: true };
+    return { kind, record, pending: true, draft: draftOver(entries[kind].get(id)) };
   }
 
   function removed(entries: Entries, kind: RecordKind, id: string): Write {
     const updatedAt = stampNow(entries[kind].get(id)?.record.updatedAt);
-    return { kind, record: { id, updatedAt, deleted: true }, pending: true };
+    return { kind, record: { id, updatedAt, deleted: true }, pending: true, draft: draftOver(entries[kind].get(id)) };
   }
 
   function dependants(entries: Entries, isGone: (kind: RecordKind, id: string) => boolean): Write[] {

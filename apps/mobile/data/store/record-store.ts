@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { RECORD_KINDS, type FaultReporter, type RecordKind } from '@memorial/core';
+import { createTurns } from '../turns';
 import { SYNC_CURSOR, valueIn, type LocalValue } from './local-values';
 import { encodeRow, localKey, recordKey, type Entry } from './rows';
 import type { KeyValueStorage } from './storage';
@@ -19,6 +20,9 @@ export interface Write extends Entry {
   kind: RecordKind;
 }
 
+export const allEntries = (entries: Entries): Write[] =>
+  RECORD_KINDS.flatMap((kind) => [...entries[kind].values()].map((entry) => ({ kind, ...entry })));
+
 export interface RecordStore {
   state: StoreApi<StoreState>;
   /** Reads everything from the phone's storage. If it throws, nothing can be written until it succeeds. */
@@ -27,8 +31,8 @@ export interface RecordStore {
   entries(): Entries;
   /** Runs `plan` when no other write is under way, stores what it returns, and only then shows it. */
   transact(plan: (entries: Entries) => Write[]): Promise<void>;
-  /** Removes all records from this phone without deleting them anywhere else. */
-  forgetRecords(): Promise<void>;
+  /** Removes records, by default all, from this phone without deleting them anywhere else. */
+  forgetRecords(which?: (entry: Entry) => boolean): Promise<void>;
   readLocal<Value>(local: LocalValue<Value>): Value;
   writeLocal<Value>(local: LocalValue<Value>, change: Value | ((current: Value) => Value)): Promise<void>;
 }
@@ -42,7 +46,7 @@ interface StoreParts {
 export function createRecordStore({ storage, secondCopy, reportFault }: StoreParts): RecordStore {
   const twin = createTwinStorage(storage, secondCopy, reportFault);
   let entries = noEntries();
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   const state = createStore<StoreState>(() => ({
     opened: false,
     records: visibleRecords(entries),
@@ -50,12 +54,6 @@ export function createRecordStore({ storage, secondCopy, reportFault }: StorePar
     setAsideCount: 0,
     local: {},
   }));
-
-  function inTurn(task: () => Promise<void>): Promise<void> {
-    const turn = lastTurn.then(task);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
 
   async function persist(change: () => Promise<void>): Promise<void> {
     if (!state.getState().opened) throw new Error('The store is not open');
@@ -111,11 +109,12 @@ export function createRecordStore({ storage, secondCopy, reportFault }: StorePar
         for (const { kind, ...entry } of writes) remember(kind, entry);
         publish();
       }),
-    forgetRecords: () =>
+    forgetRecords: (which = () => true) =>
       inTurn(async () => {
-        const keys = RECORD_KINDS.flatMap((kind) => [...entries[kind].keys()].map((id) => recordKey(kind, id)));
+        const gone = allEntries(entries).filter(which);
+        const keys = gone.map(({ kind, record }) => recordKey(kind, record.id));
         await persist(() => twin.erase([localKey(SYNC_CURSOR.name), ...keys]));
-        entries = noEntries();
+        for (const { kind, record } of gone) entries[kind].delete(record.id);
         publish({ local: { ...state.getState().local, [SYNC_CURSOR.name]: null } });
       }),
     writeLocal: <Value>(local: LocalValue<Value>, change: Value | ((current: Value) => Value)) =>

@@ -2,10 +2,19 @@ import { parseRecord, RECORD_KINDS, type RecordKind, type SyncedRecord } from '@
 
 export const STORE_FORMAT = 1;
 
+/** An edit whose stamp has not been checked against the server's clock yet. */
+export interface Draft {
+  /** By the phone's own clock, in milliseconds. */
+  madeAt: number;
+  /** The stamp of the version that it replaces. */
+  after?: string;
+}
+
 /** `pending` shares the record's key, so an edit and its place in the sync queue are one write. */
 export interface Entry<Kind extends RecordKind = RecordKind> {
   record: SyncedRecord<Kind>;
   pending: boolean;
+  draft?: Draft;
 }
 
 export type Row = { kind: RecordKind; entry: Entry } | { name: string; value: unknown };
@@ -35,5 +44,6 @@ export function decodeRow(key: string, text: string): Row | undefined {
   if (key.startsWith(LOCAL)) return { name: key.slice(LOCAL.length), value: stored.value };
   const kind = RECORD_KINDS.find((candidate) => key.startsWith(recordKey(candidate, '')));
   const record = kind && parseRecord(kind, stored.record).data;
-  return kind && record && { kind, entry: { record, pending: stored.pending === true } };
+  const draft = stored.draft as Draft | undefined;
+  return kind && record && { kind, entry: { record, pending: stored.pending === true, draft } };
 }

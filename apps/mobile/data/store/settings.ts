@@ -20,11 +20,14 @@ export async function saveSettings(
   change: Partial<SyncedSettings>,
 ): Promise<void> {
   const keys = Object.keys(change) as (keyof SyncedSettings)[];
-  await store.writeLocal(TOUCHED_SETTINGS, (touched) => [...new Set([...touched, ...keys])]);
-  await editor.save({
-    kind: 'settings',
-    id: SETTINGS_ID,
-    fields: change,
-    defaults: { ...DEFAULT_SETTINGS, language: phoneLanguage },
-  });
+  // Queued together, so that a sync cannot clear the list between the two.
+  await Promise.all([
+    store.writeLocal(TOUCHED_SETTINGS, (touched) => [...new Set([...touched, ...keys])]),
+    editor.save({
+      kind: 'settings',
+      id: SETTINGS_ID,
+      fields: change,
+      defaults: { ...DEFAULT_SETTINGS, language: phoneLanguage },
+    }),
+  ]);
 }

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '@memorial/core';
+import { ConsentNotice } from '@/components/account/ConsentNotice';
+import { MemberFields } from '@/components/account/MemberFields';
+import { SubmitButton } from '@/components/account/SubmitButton';
+import { Screen } from '@/components/layout/Screen';
+import { account } from '@/context/account';
+import { useAccountForm } from '@/hooks/useAccountForm';
+import { useFinish } from '@/hooks/useFinish';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMemberDetailsSchema } from '@/hooks/useMemberDetailsSchema';
+import { useProfile } from '@/hooks/useProfile';
+import { useLanguage } from '@/hooks/useSettings';
+
+export function MemberDetailsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const finish = useFinish();
+  const { fullName = '', reading = '', phone = '', birthDate } = useProfile()?.member ?? {};
+  const form = useAccountForm(
+    useMemberDetailsSchema(),
+    { fullName, reading, phone, birthDate: birthDate ? formatDate(birthDate, language) : '' },
+    async (details) => {
+      await account.changeDetails(details);
+      release();
+      finish(t('common.saved'));
+    },
+  );
+  const release = useLeaveGuard(form.formState.isDirty);
+  return (
+    <Screen title={t('club.editDetails')}>
+      <MemberFields control={form.control} />
+      <SubmitButton form={form} label={t('common.save')} />
+      <ConsentNotice />
+    </Screen>
+  );
+}

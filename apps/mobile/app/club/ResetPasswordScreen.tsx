@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { emailAddress, newPassword, RESET_CODE_MINUTES, resetCode } from '@memorial/core';
+import { EmailField, PasswordField } from '@/components/account/CredentialFields';
+import { SubmitButton } from '@/components/account/SubmitButton';
+import { PillButton } from '@/components/button/PillButton';
+import { TextField } from '@/components/input/TextField';
+import { Screen } from '@/components/layout/Screen';
+import { Words } from '@/components/text/Words';
+import { account } from '@/context/account';
+import { useAccountForm } from '@/hooks/useAccountForm';
+import { useFinish } from '@/hooks/useFinish';
+import { useLanguage } from '@/hooks/useSettings';
+import type { ScreenProps } from '../routes';
+
+function AskForCode({ email, onAsked }: { email: string; onAsked(email: string): void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useAccountForm(z.object({ email: emailAddress(useLanguage()) }), { email }, async (typed) => {
+    await account.requestReset(typed.email);
+    onAsked(typed.email);
+  });
+  return (
+    <>
+      <Words>{t('account.reset.intro')}</Words>
+      <EmailField control={form.control} name="email" onSubmitEditing={form.submit} />
+      <SubmitButton form={form} label={t('account.reset.send')} />
+      {/* The phone may close the app while its user is reading the e-mail. */}
+      <PillButton look="link" label={t('account.reset.haveCode')} onPress={form.handleSubmit((typed) => onAsked(typed.email))} />
+    </>
+  );
+}
+
+function EnterCode({ email, onStartOver }: { email: string; onStartOver(): void }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  // The screen below this one asked for the old password, so it closes too.
+  const finish = useFinish(2);
+  const form = useAccountForm(
+    z.object({ code: resetCode(language), password: newPassword(language) }),
+    { code: '', password: '' },
+    async (typed) => (await account.resetPassword({ email, ...typed })) && finish(t('account.password.done')),
+  );
+  const { control } = form;
+  return (
+    <>
+      <Words>{t('account.reset.sent', { email, minutes: RESET_CODE_MINUTES })}</Words>
+      <TextField control={control} name="code" label={t('account.reset.code')} inputMode="numeric" autoComplete="one-time-code" />
+      <PasswordField control={control} name="password" label={t('account.fields.newPassword')} isNew />
+      <Words tone="secondary">{t('account.password.note')}</Words>
+      <SubmitButton form={form} label={t('account.reset.submit')} />
+      <PillButton look="link" label={t('account.reset.again')} onPress={onStartOver} />
+    </>
+  );
+}
+
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
+  const { t } = useTranslation();
+  const [{ email, asked }, setStep] = useState({ email: route.params.email, asked: false });
+  return (
+    <Screen title={t('account.reset.title')}>
+      {asked ? (
+        <EnterCode email={email} onStartOver={() => setStep({ email, asked: false })} />
+      ) : (
+        <AskForCode email={email} onAsked={(typed) => setStep({ email: typed, asked: true })} />
+      )}
+    </Screen>
+  );
+}

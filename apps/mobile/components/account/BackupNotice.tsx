@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { daysBetween, localClock } from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { Notice } from '@/components/item/Notice';
+import { Panel } from '@/components/layout/Panel';
+import { store } from '@/context/records';
+import { SIGN_IN_LAPSED } from '@/data/account/session';
+import { useAction } from '@/hooks/useAction';
+import { useBackup } from '@/hooks/useBackup';
+import { useLocalValue } from '@/hooks/useLocalValue';
+import { useProfile } from '@/hooks/useProfile';
+import { useToday } from '@/hooks/useToday';
+import { BackupState } from './BackupState';
+
+const DAYS_BEFORE_CONCERN = 2;
+
+export function LapsedNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [dismiss] = useAction(() => store.writeLocal(SIGN_IN_LAPSED, false));
+  if (!useLocalValue(SIGN_IN_LAPSED)) return null;
+  return (
+    <Notice trouble title={t('account.lapsed.title')} message={t('account.lapsed.message')}>
+      <PillButton label={t('account.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+      <PillButton look="link" label={t('account.lapsed.later')} onPress={dismiss} />
+    </Notice>
+  );
+}
+
+/** For Home: nothing, unless a restore is under way or the backup needs the user. A short offline spell does not. */
+export function BackupNotice(): ReactElement | null {
+  const today = useToday();
+  const { progress, failure, refused, refusedPhotos, waiting, lastBackup } = useBackup();
+  if (!useProfile()) return <LapsedNotice />;
+
+  const overdue = !lastBackup || (waiting > 0 && daysBetween(localClock(lastBackup).date, today) >= DAYS_BEFORE_CONCERN);
+  const stuck = failure === 'token' || failure === 'phone' || (failure && overdue);
+  if (!progress && !stuck && !refused.length && !refusedPhotos) return null;
+  return (
+    <Panel>
+      <BackupState />
+    </Panel>
+  );
+}

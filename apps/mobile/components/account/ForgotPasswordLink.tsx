@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '@/components/button/PillButton';
+
+export function ForgotPasswordLink({ email = '' }: { email?: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <PillButton look="link" label={t('account.signIn.forgot')} onPress={() => navigation.navigate('ResetPassword', { email })} />;
+}

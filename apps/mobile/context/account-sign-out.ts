@@ -1,0 +1,47 @@
+import { TIMEOUT_MS } from '@/data/api/client';
+import { changesWaiting } from '@/data/sync/exchange-photos';
+import { account } from './account';
+import { choose, confirm } from './dialog';
+import { store } from './records';
+import { sync } from './sync';
+import { showError, showSuccess } from './toast';
+import { i18n } from './translation';
+
+const countWaiting = (): number => changesWaiting(store.state.getState());
+
+async function tryLastBackup(): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const patience = new Promise((resolve) => (timer = setTimeout(resolve, TIMEOUT_MS)));
+  await Promise.race([sync.syncAll().catch(() => undefined), patience]);
+  clearTimeout(timer);
+}
+
+export async function askAndSignOut(): Promise<void> {
+  const { t } = i18n;
+  const records = await choose({
+    title: t('account.signOut.question'),
+    message: t('account.signOut.message'),
+    choices: [
+      { value: 'keep', label: t('account.signOut.keep') },
+      { value: 'remove', label: t('account.signOut.remove'), look: 'danger' },
+    ],
+  });
+  if (!records) return;
+
+  // Also with nothing queued: only a sync shows whether the server has lost something to a restore.
+  await tryLastBackup();
+  const count = countWaiting();
+  const warning = {
+    title: t('account.signOut.unsent', { count }),
+    message: t(`account.signOut.ifUnsent.${records}`),
+    confirm: t('account.signOut.anyway'),
+    destructive: records === 'remove',
+  };
+  if (count && !(await confirm(warning))) return;
+
+  await account.signOut(records);
+  await account.reportSignOuts().then(
+    () => showSuccess(t('account.signOut.done')),
+    () => showError(t('account.signOut.doneOffline')),
+  );
+}

@@ -1,0 +1,37 @@
+import { modelName } from 'expo-device';
+import { createAccountActions } from '@/data/account/account';
+import { failureCode } from '@/data/api/client';
+import { photoFiles } from '@/device/photo-files';
+import { api, describeCallFailure } from './api';
+import { choose } from './dialog';
+import { currentSettings, store } from './records';
+import { session, sessionKeeper } from './session';
+import { sync } from './sync';
+import { i18n } from './translation';
+
+export const account = createAccountActions({
+  store,
+  api,
+  sync,
+  photos: photoFiles, session: sessionKeeper,
+  aboutPhone: () => ({ language: currentSettings().language, phoneName: modelName }),
+  askAboutRecords: (email) =>
+    choose({
+      title: i18n.t('account.otherRecords.title'),
+      message: i18n.t('account.otherRecords.message', { email }),
+      choices: [
+        { value: 'keep', label: i18n.t('account.otherRecords.keep') },
+        { value: 'remove', label: i18n.t('account.otherRecords.remove'), look: 'danger' },
+      ],
+    }),
+});
+
+export function describeAccountFailure(error: unknown): string {
+  const refusals: Record<string, string> = i18n.t('account.refusals', { returnObjects: true });
+  return refusals[failureCode(error) ?? ''] ?? describeCallFailure(error);
+}
+
+/** The card can change on the server: a confirmed address, a suspension. Offline, the stored one stands. */
+export function refreshCard(): void {
+  if (session.getState().profile) account.refreshProfile().catch(() => undefined);
+}

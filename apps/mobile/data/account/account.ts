@@ -1,0 +1,166 @@
+import type { AxiosInstance } from 'axios';
+import {
+  profileSchema,
+  sessionAnswerSchema,
+  type ChangePasswordBody,
+  type Language,
+  type LoginBody,
+  type MemberDetails,
+  type RegisterBody,
+  type ResetConfirmBody,
+  type SessionAnswer,
+} from '@memorial/core';
+import { failureCode, readAnswer, withToken } from '../api/client';
+import type { PhotoFiles } from '../photos/photo-files';
+import { localValue } from '../store/local-values';
+import type { RecordStore } from '../store/record-store';
+import { TOUCHED_SETTINGS } from '../store/settings';
+import type { SyncEngine } from '../sync/engine';
+import { PHOTOS_SENT } from '../sync/exchange-photos';
+import { LAST_BACKUP } from '../sync/state';
+import { SIGN_IN_LAPSED, type SessionKeeper } from './session';
+
+/** The account that this phone's records last synced with. It outlasts a sign-out. */
+export const RECORDS_OWNER = localValue<{ id: string; email: string } | null>('recordsOwner', null);
+
+/** Deleting the account was asked for and never answered, so a 401 means that it went through. */
+export const DELETION_UNANSWERED = localValue('deletionUnanswered', false);
+
+export type RecordsChoice = 'keep' | 'remove';
+
+interface AccountParts {
+  store: RecordStore;
+  api: AxiosInstance;
+  photos: PhotoFiles;
+  session: SessionKeeper;
+  sync: SyncEngine;
+  aboutPhone(): { language: Language; phoneName?: string | null };
+  /** Asks what to do with another account's records. No answer calls the sign-in off. */
+  askAboutRecords(ownerEmail: string): Promise<RecordsChoice | undefined>;
+}
+
+/** The ways in resolve to false when the user called them off. */
+export interface AccountActions {
+  join(details: RegisterBody): Promise<boolean>;
+  signIn(credentials: LoginBody): Promise<boolean>;
+  requestReset(email: string): Promise<unknown>;
+  resetPassword(reset: ResetConfirmBody): Promise<boolean>;
+  changePassword(passwords: ChangePasswordBody): Promise<unknown>;
+  changeDetails(details: MemberDetails): Promise<void>;
+  resendConfirmation(): Promise<unknown>;
+  refreshProfile(): Promise<void>;
+  /** Works offline. The server hears of it through `reportSignOuts`. */
+  signOut(records: RecordsChoice): Promise<void>;
+  reportSignOuts(): Promise<void>;
+  deleteAccount(password: string): Promise<void>;
+  /** Follows a lapsed sign-in. True when it was the answer to a deletion. */
+  concludeDeletion(): Promise<boolean>;
+}
+
+export function createAccountActions(parts: AccountParts): AccountActions {
+  const { store, api, photos, session, sync, aboutPhone, askAboutRecords } = parts;
+
+  /** Old deletions stay behind: records brought into an account add to it, and never take from it. */
+  async function disownRecords(records: RecordsChoice): Promise<void> {
+    await store.forgetRecords(({ record }) => records === 'remove' || record.deleted);
+    if (records === 'remove') {
+      await store.writeLocal(TOUCHED_SETTINGS, []);
+      for (const id of await photos.list()) await photos.remove(id);
+    }
+    await store.writeLocal(PHOTOS_SENT, []);
+    await store.writeLocal(LAST_BACKUP, null);
+    await store.writeLocal(RECORDS_OWNER, null);
+  }
+
+  const authenticate = async (path: string, body: object): Promise<SessionAnswer> =>
+    readAnswer(sessionAnswerSchema, await api.post(path, { ...body, ...aboutPhone() }));
+
+  async function enter(email: string, getAnswer: () => Promise<SessionAnswer>): Promise<boolean> {
+    const owner = store.readLocal(RECORDS_OWNER);
+    const { deceased, treeMembers } = store.state.getState().records;
+    const foreign = owner && owner.email.toLowerCase() !== email.toLowerCase() && deceased.length + treeMembers.length;
+    const records = foreign ? await askAboutRecords(owner.email) : 'keep';
+    if (!records) return false;
+
+    const answer = await getAnswer();
+    const { account } = answer;
+    await sync.betweenSyncs(async () => {
+      if (session.state.getState().profile) await session.end();
+      if (owner?.id !== account.id) await disownRecords(records);
+      await store.writeLocal(RECORDS_OWNER, { id: account.id, email: account.email });
+      await store.writeLocal(DELETION_UNANSWERED, false);
+      await session.begin(answer);
+    });
+    return true;
+  }
+
+  async function register(details: RegisterBody): Promise<SessionAnswer> {
+    try {
+      return await authenticate('/auth/register', details);
+    } catch (taken) {
+      if (failureCode(taken) !== 'email_taken') throw taken;
+      // The account may be this user's own, made by a try whose answer was lost.
+      return authenticate('/auth/login', { email: details.email, password: details.password }).catch((error) => {
+        throw failureCode(error) === 'wrong_credentials' ? taken : error;
+      });
+    }
+  }
+
+  async function refreshProfile(): Promise<void> {
+    await session.update(readAnswer(profileSchema, await api.get('/account')));
+    if (store.readLocal(DELETION_UNANSWERED)) await store.writeLocal(DELETION_UNANSWERED, false);
+  }
+
+  const afterDeletion = (): Promise<void> =>
+    sync.betweenSyncs(async () => {
+      await session.end();
+      await disownRecords('keep');
+      await store.writeLocal(SIGN_IN_LAPSED, false);
+      await store.writeLocal(DELETION_UNANSWERED, false);
+    });
+
+  async function deleteAccount(password: string): Promise<void> {
+    let mayBeGone = store.readLocal(DELETION_UNANSWERED);
+    try {
+      await refreshProfile();
+      mayBeGone = false;
+      await sync.syncAll();
+      await store.writeLocal(DELETION_UNANSWERED, true);
+      mayBeGone = true;
+      await api.delete('/account', { data: { password } });
+    } catch (error) {
+      const code = failureCode(error);
+      if (code === 'wrong_password' || code === 'too_many_requests') await store.writeLocal(DELETION_UNANSWERED, false);
+      if (!mayBeGone || code !== 'unauthorized') throw error;
+    }
+    await afterDeletion();
+  }
+
+  return {
+    refreshProfile,
+    deleteAccount,
+    join: (details) => enter(details.email, () => register(details)),
+    signIn: (credentials) => enter(credentials.email, () => authenticate('/auth/login', credentials)),
+    resetPassword: (reset) => enter(reset.email, () => authenticate('/auth/reset/confirm', reset)),
+    requestReset: (email) => api.post('/auth/reset/request', { email, language: aboutPhone().language }),
+    changePassword: (passwords) => api.put('/account/password', passwords),
+    changeDetails: async (details) => session.update(readAnswer(profileSchema, await api.put('/account/member', details))),
+    resendConfirmation: () => api.post('/account/confirmation', {}),
+    signOut: (records) =>
+      sync.betweenSyncs(async () => {
+        await session.end();
+        if (records === 'remove') await disownRecords(records);
+      }),
+    reportSignOuts: () =>
+      session.reportEnded((token) =>
+        api.post('/auth/logout', {}, withToken(token)).catch((error: unknown) => {
+          if (failureCode(error) !== 'unauthorized') throw error;
+        }),
+      ),
+    async concludeDeletion() {
+      const deleted = store.readLocal(DELETION_UNANSWERED);
+      if (deleted) await afterDeletion();
+      return deleted;
+    },
+  };
+}

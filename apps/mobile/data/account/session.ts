@@ -1,0 +1,118 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Profile, SessionAnswer } from '@memorial/core';
+import { localValue } from '../store/local-values';
+import type { RecordStore } from '../store/record-store';
+import { createTurns } from '../turns';
+
+/** Kept with the records, so the card shows offline. It, not the token, says that this install is signed in. */
+const PROFILE = localValue<Profile | null>('profile', null);
+
+/** The sign-in ended without the user asking for it here, so nothing is being backed up or mailed. */
+export const SIGN_IN_LAPSED = localValue('signInLapsed', false);
+
+/** The phone's secure storage. Reading throws while it is locked. */
+export interface TokenVault {
+  read(): Promise<string | null>;
+  write(text: string): Promise<void>;
+}
+
+interface Tokens {
+  current?: { accountId: string; token: string };
+  /** Given up on this phone, but the server has not heard of it yet. */
+  ending: string[];
+}
+
+export class TokenUnreadable extends Error {
+  override name = 'TokenUnreadable';
+}
+
+export interface Session {
+  /** Present while this phone is signed in. */
+  profile?: Profile;
+}
+
+export interface SessionKeeper {
+  state: StoreApi<Session>;
+  /** Nothing when signed out. Throws `TokenUnreadable`, which is not a sign-out. */
+  token(): Promise<string | undefined>;
+  begin(answer: SessionAnswer): Promise<void>;
+  update(profile: Profile): Promise<void>;
+  end(): Promise<void>;
+  /** The server answered 401 to this token. A late answer to an earlier sign-in changes nothing. */
+  refused(token: string): Promise<void>;
+  /** Hands each ended token to `tell`, and forgets those that it took without throwing. */
+  reportEnded(tell: (token: string) => Promise<unknown>): Promise<void>;
+}
+
+export function createSessionKeeper({ store, vault }: { store: RecordStore; vault: TokenVault }): SessionKeeper {
+  const inTurn = createTurns();
+  const storedProfile = (): Profile | undefined => store.readLocal(PROFILE) ?? undefined;
+  const state = createStore<Session>(() => ({ profile: storedProfile() }));
+  let known: Tokens['current'];
+
+  store.state.subscribe(() => {
+    if (storedProfile() !== state.getState().profile) state.setState({ profile: storedProfile() });
+  });
+
+  async function readTokens(): Promise<Tokens> {
+    try {
+      return JSON.parse((await vault.read()) ?? '{"ending":[]}') as Tokens;
+    } catch {
+      throw new TokenUnreadable();
+    }
+  }
+
+  const writeTokens = (tokens: Tokens): Promise<void> => vault.write(JSON.stringify({ ...tokens, format: 1 }));
+
+  // The token that is replaced may be one that outlived a reinstall, which the server still counts as a phone.
+  async function replaceToken(current: Tokens['current']): Promise<void> {
+    const old = await readTokens().catch((): Tokens => ({ ending: [] }));
+    await writeTokens({ current, ending: old.current ? [...old.ending, old.current.token] : old.ending });
+    known = current;
+  }
+
+  async function lapse(): Promise<void> {
+    await store.writeLocal(SIGN_IN_LAPSED, true);
+    await store.writeLocal(PROFILE, null);
+    known = undefined;
+  }
+
+  return {
+    state,
+    token: () =>
+      inTurn(async () => {
+        const accountId = storedProfile()?.account.id;
+        if (!accountId) return undefined;
+        if (known?.accountId !== accountId) known = (await readTokens()).current;
+        // The phone's own backup brings the records to a new phone, but never the token.
+        if (known?.accountId !== accountId) await lapse();
+        return known?.token;
+      }),
+    begin: ({ token, account, member }) =>
+      inTurn(async () => {
+        await replaceToken({ accountId: account.id, token });
+        await store.writeLocal(SIGN_IN_LAPSED, false);
+        await store.writeLocal(PROFILE, { account, member });
+      }),
+    update: (profile) =>
+      store.writeLocal(PROFILE, (current) => (current?.account.id === profile.account.id ? profile : current)),
+    end: () =>
+      inTurn(async () => {
+        await replaceToken(undefined);
+        await store.writeLocal(PROFILE, null);
+      }),
+    refused: (token) =>
+      inTurn(async () => {
+        if (storedProfile() && known?.token === token) await lapse();
+      }),
+    async reportEnded(tell) {
+      for (const token of (await inTurn(readTokens)).ending) {
+        await tell(token);
+        await inTurn(async () => {
+          const tokens = await readTokens();
+          await writeTokens({ ...tokens, ending: tokens.ending.filter((other) => other !== token) });
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { useStore } from 'zustand';
+import { store } from '@/context/records';
+import { syncState } from '@/context/sync';
+import { changesWaiting } from '@/data/sync/exchange-photos';
+import { LAST_BACKUP, type SyncState } from '@/data/sync/state';
+import { useLocalValue } from './useLocalValue';
+
+export interface Backup extends SyncState {
+  waiting: number;
+  lastBackup: Date | undefined;
+}
+
+export function useBackup(): Backup {
+  const lastBackup = useLocalValue(LAST_BACKUP);
+  return {
+    ...useStore(syncState),
+    waiting: useStore(store.state, changesWaiting),
+    lastBackup: lastBackup === null ? undefined : new Date(lastBackup),
+  };
+}
