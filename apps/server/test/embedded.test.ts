@@ -1,22 +1,41 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { signIn } from '../../../testing/api';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { joinClub, signIn } from '../../../testing/api';
+import { aPicture, photoForm } from '../../../testing/photos';
+import { queryOnce } from '../../../testing/postgres';
 import { aPerson, aService } from '../../../testing/records';
 import { startTestServer } from '../../../testing/server';
+import { spawnServer } from '../../../testing/server-process';
+import { startSmtpSink } from '../../../testing/smtp';
 
-test('the embedded database keeps an account and its records over a restart', async () => {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'memorial-data-'));
-  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
-  const first = await startTestServer({ DATA_DIR, ROLE: 'all' });
-  const member = await first.join();
-  const person = aPerson();
-  await member.push({ deceased: [person], services: [aService(person.id)] });
-  await first.close();
+const DATA_DIR = mkdtempSync(join(tmpdir(), 'memorial-data-'));
+afterAll(() => rmSync(DATA_DIR, { recursive: true }));
 
-  const second = await startTestServer({ DATA_DIR });
-  const { records } = await (await signIn(second.url, member)).pull();
-  await second.close();
-  expect(records.deceased).toMatchObject([person]);
-});
+test(
+  'the embedded database serves one process at a time, and keeps its data when that is killed',
+  { timeout: 120_000 },
+  async () => {
+    const inbox = await startSmtpSink();
+    onTestFinished(inbox.close);
+    const first = await spawnServer({ DATA_DIR, SMTP_URL: inbox.url });
+    onTestFinished(() => first.stop('SIGKILL'));
+    const member = await joinClub(first.url);
+    const photo = (await member.call('POST', '/media', photoForm(await aPicture().png().toBuffer()))).body;
+    const people = [aPerson(), aPerson(), aPerson()];
+    await Promise.all(people.map((person) => member.push({ deceased: [person], services: [aService(person.id)] })));
+    await inbox.waitFor(member.email);
+    await expect(startTestServer({ DATA_DIR })).rejects.toThrow('Another process is using the embedded database');
+    await first.stop('SIGKILL');
+
+    const second = await startTestServer({ DATA_DIR });
+    onTestFinished(second.close);
+    const phone = await signIn(second.url, member);
+    expect((await phone.pull()).records.deceased).toHaveLength(3);
+    expect((await phone.call('GET', photo.url)).status).toBe(200);
+    expect((await phone.call('DELETE', '/account', { password: member.password })).status).toBe(204);
+    // Staff's console reaches it too.
+    expect(await queryOnce(second.databaseUrl, 'select 1 from records')).toEqual([]);
+  },
+);

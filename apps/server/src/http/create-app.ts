@@ -61,6 +61,10 @@ export async function createApp({ config, db, log }: ServerContext): Promise<App
     if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
   });
   closeRoutesByDefault(app, db);
+  app.addHook('onSend', async (_request, reply) => {
+    // During shutdown, a connection that is kept alive would hold the process open.
+    if (!app.server.listening) reply.header('connection', 'close');
+  });
   app.addHook('onResponse', async ({ log, method, routeOptions }, reply) => {
     // The route's pattern, since the real URL can hold a token.
     log.info(
