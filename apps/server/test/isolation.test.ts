@@ -30,11 +30,13 @@ test('only these routes answer without a sign-in', () => {
     'GET /auth/confirm',
     'GET /coupons',
     'GET /health',
+    'GET /mail/stop/{token}',
     'POST /auth/login',
     'POST /auth/register',
     'POST /auth/reset/confirm',
     'POST /auth/reset/request',
     'POST /diagnostics',
+    'POST /mail/stop/{token}',
     'POST /qr/redeem',
   ]);
 });
