@@ -2,6 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { Spinner } from '@/components/item/Spinner';
 import { AnnouncementsScreen } from './announcements/AnnouncementsScreen';
+import { ChangePasswordScreen } from './club/ChangePasswordScreen';
+import { DeleteAccountScreen } from './club/DeleteAccountScreen';
+import { MemberDetailsScreen } from './club/MemberDetailsScreen';
+import { ResetPasswordScreen } from './club/ResetPasswordScreen';
 import { SignInScreen } from './club/SignInScreen';
 import { DeceasedDetailScreen } from './deceased/DeceasedDetailScreen';
 import { DeceasedFormScreen } from './deceased/DeceasedFormScreen';
@@ -35,6 +39,10 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="NotifyEmails" component={NotifyEmailsScreen} />
 
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="MemberDetails" component={MemberDetailsScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
 
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="ReminderCheck" component={ReminderCheckScreen} />

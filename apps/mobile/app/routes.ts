@@ -15,6 +15,10 @@ export type StackParams = {
   NotifyEmails: { deceasedId: string; serviceId?: string };
 
   SignIn: undefined;
+  ResetPassword: { email: string };
+  ChangePassword: undefined;
+  MemberDetails: undefined;
+  DeleteAccount: undefined;
 
   Settings: undefined;
   ReminderCheck: undefined;

@@ -13,7 +13,8 @@ export const account = createAccountActions({
   store,
   api,
   sync,
-  photos: photoFiles, session: sessionKeeper,
+  photos: photoFiles,
+  session: sessionKeeper,
   aboutPhone: () => ({ language: currentSettings().language, phoneName: modelName }),
   askAboutRecords: (email) =>
     choose({

@@ -2,9 +2,10 @@ import { defineBackgroundTask, registerBackgroundTask } from '@/device/backgroun
 import { reportFault } from './faults';
 import { openRecords } from './records';
 import { reminders } from './reminders';
+import { catchUp } from './sync-triggers';
 
 /** What the background task does once the records are read. No feature has been started then. */
-const JOBS: (() => Promise<unknown>)[] = [];
+const JOBS: (() => Promise<unknown>)[] = [catchUp];
 
 defineBackgroundTask(async () => {
   await openRecords();

@@ -2,21 +2,17 @@ import { navigationRef } from '@/app/routes';
 import { SIGN_IN_LAPSED } from '@/data/account/session';
 import { scheduleSync } from '@/data/sync/schedule';
 import { allFinished } from '@/data/turns';
-import { account } from './account';
+import { account, refreshCard } from './account';
 import { onBackInReach } from './network';
-import { openRecords, store } from './records';
+import { store } from './records';
 import { session } from './session';
 import { sync } from './sync';
 import { showSuccess } from './toast';
 import { i18n } from './translation';
 
-const catchUp = (): Promise<void> => allFinished([account.reportSignOuts(), session.getState().profile && sync.syncAll()]);
-
-/** For the background task: it needs no screen, does nothing when signed out, and a failed sync is no error. */
-export async function syncInBackground(): Promise<void> {
-  await openRecords();
-  await catchUp().catch(() => undefined);
-}
+/** It needs no screen, so the background task runs it too. */
+export const catchUp = (): Promise<void> =>
+  allFinished([account.reportSignOuts(), session.getState().profile && sync.syncAll()]);
 
 async function explainLapse(): Promise<void> {
   if (await account.concludeDeletion()) showSuccess(i18n.t('account.deletion.done'));
@@ -28,8 +24,7 @@ export function startSync(): () => void {
 
   function refresh(): void {
     schedule.now();
-    // The card may have changed on the server: a confirmed address, a suspension.
-    if (session.getState().profile) account.refreshProfile().catch(() => undefined);
+    refreshCard();
   }
 
   const stops = [

@@ -21,11 +21,16 @@ export function DeleteAccountScreen(): ReactElement {
   const text = t('account.deletion', { returnObjects: true });
   const finish = useFinish();
   const email = useProfile()?.account.email;
-  const form = useAccountForm(z.object({ password: currentPassword(useLanguage()) }), { password: '' }, async ({ password }) => {
-    if (!(await confirm({ title: text.question, message: text.warning, confirm: text.confirm, destructive: true }))) return;
-    await account.deleteAccount(password);
-    finish(text.done);
-  });
+  const form = useAccountForm(
+    z.object({ password: currentPassword(useLanguage()) }),
+    { password: '' },
+    async ({ password }) => {
+      if (!(await confirm({ title: text.question, message: text.warning, confirm: text.confirm, destructive: true })))
+        return;
+      await account.deleteAccount(password);
+      finish(text.done);
+    },
+  );
   return (
     <Screen title={text.title}>
       <Panel>

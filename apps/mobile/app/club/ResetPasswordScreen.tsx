@@ -26,7 +26,11 @@ function AskForCode({ email, onAsked }: { email: string; onAsked(email: string):
       <EmailField control={form.control} name="email" onSubmitEditing={form.submit} />
       <SubmitButton form={form} label={t('account.reset.send')} />
       {/* The phone may close the app while its user is reading the e-mail. */}
-      <PillButton look="link" label={t('account.reset.haveCode')} onPress={form.handleSubmit((typed) => onAsked(typed.email))} />
+      <PillButton
+        look="link"
+        label={t('account.reset.haveCode')}
+        onPress={form.handleSubmit((typed) => onAsked(typed.email))}
+      />
     </>
   );
 }
@@ -45,7 +49,13 @@ function EnterCode({ email, onStartOver }: { email: string; onStartOver(): void 
   return (
     <>
       <Words>{t('account.reset.sent', { email, minutes: RESET_CODE_MINUTES })}</Words>
-      <TextField control={control} name="code" label={t('account.reset.code')} inputMode="numeric" autoComplete="one-time-code" />
+      <TextField
+        control={control}
+        name="code"
+        label={t('account.reset.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
       <PasswordField control={control} name="password" label={t('account.fields.newPassword')} isNew />
       <Words tone="secondary">{t('account.password.note')}</Words>
       <SubmitButton form={form} label={t('account.reset.submit')} />

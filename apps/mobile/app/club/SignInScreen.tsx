@@ -37,7 +37,13 @@ export function SignInScreen(): ReactElement {
       ) : (
         <Words>{t('account.signIn.intro')}</Words>
       )}
-      <EmailField control={control} name="email" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('password')} />
+      <EmailField
+        control={control}
+        name="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <PasswordField control={control} name="password" returnKeyType="go" onSubmitEditing={form.submit} />
       <SubmitButton form={form} label={t('account.signIn.title')} />
       <ForgotPasswordLink email={email} />

@@ -21,7 +21,10 @@ export function AccountSection(): ReactElement {
     return (
       <Section title={t('account.title')}>
         <Words tone="secondary">{t('account.signedOut')}</Words>
-        <PillButton label={t('club.join')} onPress={() => navigation.navigate('Tabs', { screen: 'Club' }, { pop: true })} />
+        <PillButton
+          label={t('club.join')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Club' }, { pop: true })}
+        />
         <PillButton look="outline" label={t('account.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
       </Section>
     );
@@ -32,7 +35,11 @@ export function AccountSection(): ReactElement {
       <BackupState />
       <Rule />
       <PillButton look="outline" label={t('account.signOut.title')} onPress={signOut} busy={signingOut} />
-      <PillButton look="danger" label={t('account.deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+      <PillButton
+        look="danger"
+        label={t('account.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Section>
   );
 }

@@ -35,7 +35,8 @@ export function BackupNotice(): ReactElement | null {
   const { progress, failure, refused, refusedPhotos, waiting, lastBackup } = useBackup();
   if (!useProfile()) return <LapsedNotice />;
 
-  const overdue = !lastBackup || (waiting > 0 && daysBetween(localClock(lastBackup).date, today) >= DAYS_BEFORE_CONCERN);
+  const overdue =
+    !lastBackup || (waiting > 0 && daysBetween(localClock(lastBackup).date, today) >= DAYS_BEFORE_CONCERN);
   const stuck = failure === 'token' || failure === 'phone' || (failure && overdue);
   if (!progress && !stuck && !refused.length && !refusedPhotos) return null;
   return (

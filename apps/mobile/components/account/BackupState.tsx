@@ -15,7 +15,8 @@ import { RestoreProgress } from './RestoreProgress';
 const REFUSALS_SHOWN = 5;
 
 function nameOf({ kind, id }: Rejection): string | undefined {
-  const record: { id?: string; name?: string; title?: string; address?: string } = store.entries()[kind].get(id)?.record ?? {};
+  const record: { id?: string; name?: string; title?: string; address?: string } =
+    store.entries()[kind].get(id)?.record ?? {};
   return record.name ?? record.title ?? record.address;
 }
 
@@ -56,7 +57,12 @@ export function BackupState(): ReactElement {
       {failure === 'token' ? (
         <PillButton label={t('account.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
       ) : (
-        <PillButton look="outline" label={t('sync.now')} busy={running} onPress={() => sync.syncAll().catch(() => undefined)} />
+        <PillButton
+          look="outline"
+          label={t('sync.now')}
+          busy={running}
+          onPress={() => sync.syncAll().catch(() => undefined)}
+        />
       )}
     </>
   );

@@ -6,5 +6,11 @@ import { PillButton } from '@/components/button/PillButton';
 export function ForgotPasswordLink({ email = '' }: { email?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <PillButton look="link" label={t('account.signIn.forgot')} onPress={() => navigation.navigate('ResetPassword', { email })} />;
+  return (
+    <PillButton
+      look="link"
+      label={t('account.signIn.forgot')}
+      onPress={() => navigation.navigate('ResetPassword', { email })}
+    />
+  );
 }

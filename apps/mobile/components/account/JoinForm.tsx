@@ -44,7 +44,11 @@ export function JoinForm(): ReactElement {
           {t('club.invitation')}
         </Words>
         <Words tone="secondary">{t('club.benefits')}</Words>
-        <PillButton look="outline" label={t('account.signIn.changedPhones')} onPress={() => navigation.navigate('SignIn')} />
+        <PillButton
+          look="outline"
+          label={t('account.signIn.changedPhones')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </Panel>
       <Words>{t('club.allRequired')}</Words>
       <MemberFields control={control} />
@@ -52,7 +56,12 @@ export function JoinForm(): ReactElement {
       <PasswordField control={control} name="password" isNew />
       <ConsentNotice />
       <View style={tw`gap-1`}>
-        <ToggleRow role="checkbox" label={t('club.consent')} value={consent.field.value} onChange={consent.field.onChange} />
+        <ToggleRow
+          role="checkbox"
+          label={t('club.consent')}
+          value={consent.field.value}
+          onChange={consent.field.onChange}
+        />
         <FieldNote error={consent.fieldState.error?.message} />
       </View>
       <SubmitButton form={form} label={t('club.join')} />

@@ -15,7 +15,13 @@ export function MemberFields<Values extends MemberDetails, Output>(props: {
   return (
     <>
       <TextField control={control} name="fullName" label={t('club.fullName')} autoComplete="name" />
-      <TextField control={control} name="reading" label={t('club.reading')} hint={t('club.readingHint')} autoCorrect={false} />
+      <TextField
+        control={control}
+        name="reading"
+        label={t('club.reading')}
+        hint={t('club.readingHint')}
+        autoCorrect={false}
+      />
       <TextField control={control} name="phone" label={t('club.phone')} inputMode="tel" autoComplete="tel" />
       <DateField
         control={control}

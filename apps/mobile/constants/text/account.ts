@@ -98,7 +98,8 @@ export const account = defineText(
       wrong_credentials: 'メールアドレスかパスワードが違います。',
       wrong_password: 'パスワードが違います。',
       email_taken: 'このメールアドレスは登録済みです。ログインしてください。',
-      invalid_code: 'コードが違うか、有効期限が過ぎています。お確かめのうえ、必要なら新しいコードをお受け取りください。',
+      invalid_code:
+        'コードが違うか、有効期限が過ぎています。お確かめのうえ、必要なら新しいコードをお受け取りください。',
       invalid_request: '受け付けられませんでした。入力内容をお確かめください。',
       too_many_requests: '試した回数が多すぎます。しばらく待ってから、もう一度お試しください。',
       unauthorized: 'もう一度ログインしてください。',

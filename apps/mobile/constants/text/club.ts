@@ -30,7 +30,8 @@ export const club = defineText(
       since: 'Member since {{date}}',
       suspended: 'Suspended',
     },
-    suspended: 'Your membership is suspended, so no service e-mails are sent. Backup continues. Please contact our staff.',
+    suspended:
+      'Your membership is suspended, so no service e-mails are sent. Backup continues. Please contact our staff.',
     confirm: {
       title: 'Please confirm your e-mail address',
       message: 'Open the link that we sent to {{email}}. Relatives can then reply to your service e-mails.',
@@ -68,10 +69,12 @@ export const club = defineText(
       since: '{{date}} 入会',
       suspended: '利用停止中',
     },
-    suspended: '会員資格が停止中のため、案内メールは送られません。バックアップは続きます。担当者にお問い合わせください。',
+    suspended:
+      '会員資格が停止中のため、案内メールは送られません。バックアップは続きます。担当者にお問い合わせください。',
     confirm: {
       title: 'メールアドレスの確認をお願いします',
-      message: '{{email}} にお送りしたリンクを開いてください。確認が済むと、ご親族が案内メールに返信できるようになります。',
+      message:
+        '{{email}} にお送りしたリンクを開いてください。確認が済むと、ご親族が案内メールに返信できるようになります。',
       resend: '確認メールをもう一度送る',
       sent: '確認メールをお送りしました',
     },

@@ -1,7 +1,10 @@
+export { account } from './account';
 export { backup } from './backup';
+export { club } from './club';
 export { common } from './common';
 export { fields } from './fields';
 export { reminders } from './reminders';
 export { reports } from './reports';
 export { settings } from './settings';
+export { sync } from './sync';
 export { yourData } from './your-data';

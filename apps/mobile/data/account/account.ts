@@ -144,7 +144,8 @@ export function createAccountActions(parts: AccountParts): AccountActions {
     resetPassword: (reset) => enter(reset.email, () => authenticate('/auth/reset/confirm', reset)),
     requestReset: (email) => api.post('/auth/reset/request', { email, language: aboutPhone().language }),
     changePassword: (passwords) => api.put('/account/password', passwords),
-    changeDetails: async (details) => session.update(readAnswer(profileSchema, await api.put('/account/member', details))),
+    changeDetails: async (details) =>
+      session.update(readAnswer(profileSchema, await api.put('/account/member', details))),
     resendConfirmation: () => api.post('/account/confirmation', {}),
     signOut: (records) =>
       sync.betweenSyncs(async () => {

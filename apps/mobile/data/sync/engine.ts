@@ -96,10 +96,12 @@ export function createSyncEngine({ now = () => Date.now(), session, ...parts }: 
       return () => listeners.delete(listener);
     },
     betweenSyncs: (change) =>
-      records.holdFor(() => photos.holdFor(async () => {
-        for (const lane of lanes) lane.failure = undefined;
-        state.setState(AT_REST, true);
-        await change();
-      })),
+      records.holdFor(() =>
+        photos.holdFor(async () => {
+          for (const lane of lanes) lane.failure = undefined;
+          state.setState(AT_REST, true);
+          await change();
+        }),
+      ),
   };
 }

@@ -75,5 +75,8 @@ export async function exchangePhotos(attempt: Attempt): Promise<void> {
     await noteSent();
   }
   show({ refusedPhotos: unsent.size });
-  await downloadAll(attempt, inUse.filter((id) => onServer.has(id) && !onPhone.has(id)));
+  await downloadAll(
+    attempt,
+    inUse.filter((id) => onServer.has(id) && !onPhone.has(id)),
+  );
 }

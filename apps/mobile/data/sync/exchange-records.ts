@@ -45,7 +45,7 @@ async function forgetSentSettings({ store }: Attempt): Promise<void> {
 async function pull(attempt: Attempt): Promise<void> {
   const { store, api, request, now, show, reportFault } = attempt;
   const restoring = store.readLocal(SYNC_CURSOR) === null;
-  for (let more = true, done = 0; more; ) {
+  for (let more = true, done = 0; more;) {
     if (restoring) show({ progress: { of: 'records', done } });
     const since = store.readLocal(SYNC_CURSOR);
     const sentAt = now();
@@ -76,7 +76,10 @@ async function push({ store, api, request }: Attempt, batch: Write[]): Promise<R
     RECORD_KINDS.map((kind) => [kind, batch.filter((sent) => sent.kind === kind).map(({ record }) => record)]),
   );
   const params = { since: store.readLocal(SYNC_CURSOR) };
-  const { rejected, cursor } = readAnswer(pushAnswerSchema, await api.put('/sync', { records }, { ...request, params }));
+  const { rejected, cursor } = readAnswer(
+    pushAnswerSchema,
+    await api.put('/sync', { records }, { ...request, params }),
+  );
   // The cursor moves first: it vouches for the upload, so nothing leaves the queue that a restore could lose unseen.
   await store.writeLocal(SYNC_CURSOR, cursor);
   await store.transact((entries) =>
@@ -96,7 +99,9 @@ export async function exchangeRecords(attempt: Attempt): Promise<void> {
   await pull(attempt);
   for (let upload = 0; upload < MOST_UPLOADS; upload++) {
     await settle(attempt);
-    const queue = allEntries(store.entries()).filter((entry) => entry.pending && !entry.draft && !isAmong(refused, entry));
+    const queue = allEntries(store.entries()).filter(
+      (entry) => entry.pending && !entry.draft && !isAmong(refused, entry),
+    );
     if (!queue.length) break;
     show({ progress: undefined });
     for (const batch of inBatches(queue)) refused.push(...(await push(attempt, batch)));

@@ -26,7 +26,7 @@ export interface Attempt {
   store: RecordStore;
   api: AxiosInstance;
   photos: PhotoFiles;
-  request: AxiosRequestConfig;
+  request: Pick<AxiosRequestConfig, 'headers' | 'signal' | 'timeout'>;
   /** The last attempt ran out of time. */
   slowLink: boolean;
   now(): number;

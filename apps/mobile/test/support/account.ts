@@ -5,7 +5,13 @@ import { account } from '@/context/account';
 import { answer, calls } from './server';
 
 export const aProfile = (member: Partial<Member> = {}, more: Partial<Account> = {}): Profile => ({
-  account: { id: 'account-1', email: 'hanako@example.com', emailConfirmed: true, createdAt: '2026-04-01T00:00:00.000Z', ...more },
+  account: {
+    id: 'account-1',
+    email: 'hanako@example.com',
+    emailConfirmed: true,
+    createdAt: '2026-04-01T00:00:00.000Z',
+    ...more,
+  },
   member: {
     accountId: more.id ?? 'account-1',
     memberNo: '10000001',
@@ -44,7 +50,10 @@ export async function signedIn(member?: Partial<Member>, more?: Partial<Account>
   const profile = aProfile(member, more);
   answerAsMember(profile);
   await act(() => account.signIn({ email: profile.account.email, password: 'a long password' }));
-  calls.splice(calls.findIndex(({ route }) => route === 'POST /auth/login'), 1);
+  calls.splice(
+    calls.findIndex(({ route }) => route === 'POST /auth/login'),
+    1,
+  );
   return profile;
 }
 

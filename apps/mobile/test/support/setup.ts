@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
 import { resetNotifications } from './notifications';
+import { resetKeychain } from './secure-store';
 import { resetServer } from './server';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,6 +25,7 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => undefined),
 }));
+jest.mock('expo-secure-store', () => require('./secure-store'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
@@ -40,5 +42,6 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   for (const entry of new Directory(Paths.document).list()) entry.delete();
   resetServer();
+  resetKeychain();
   resetNotifications();
 });
