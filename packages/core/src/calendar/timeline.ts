@@ -12,12 +12,20 @@ type Services = readonly MemorialService[];
 export const eventName = (event: MemorialEvent, language: Language): string =>
   event.kind === 'service' ? serviceTitle(event.service, language) : memorialDayName(event.kind, language);
 
-/** Differs between any two events of one person, and sorts them: by day, services first and by their time. */
+/** Differs between any two events of one person. */
 export const eventKey = (event: MemorialEvent): string =>
-  event.kind === 'service' ? `${event.date} ${event.service.time ?? '24:00'} ${event.service.id}` : `${event.date}~`;
+  event.kind === 'service' ? `${event.date} ${event.service.time ?? ''} ${event.service.id}` : event.date;
 
+function comesFirst(a: MemorialEvent, b: MemorialEvent): boolean {
+  if (a.date !== b.date) return a.date < b.date;
+  if (a.kind !== 'service' || b.kind !== 'service') return a.kind === 'service';
+  const [timeA, timeB] = [a.service.time ?? '24:00', b.service.time ?? '24:00'];
+  return timeA === timeB ? a.service.id < b.service.id : timeA < timeB;
+}
+
+/** Sorts in place: by day, a day's services first and by their time. */
 export const inEventOrder = (events: MemorialEvent[]): MemorialEvent[] =>
-  events.sort((a, b) => (eventKey(a) < eventKey(b) ? -1 : 1));
+  events.sort((a, b) => (comesFirst(a, b) ? -1 : 1));
 
 function servicesHeldFor(person: Person, services: Services): MemorialEvent[] {
   return services

@@ -22,35 +22,37 @@ export class NearestDays {
   horizon: CalendarDate = FAR_FUTURE;
   /** No service after this day has an advance reminder within the horizon. */
   serviceHorizon: CalendarDate = FAR_FUTURE;
+  /** On the horizon itself, the last person who still fits. */
+  private lastPerson = '';
   private readonly days = new Map<string, RemindedDay>();
-  private trimAt: number;
 
   constructor(
     private readonly count: number,
     private readonly wanted: DayFilter,
-  ) {
-    this.trimAt = count;
-  }
+  ) {}
 
   add(deceasedId: string, date: CalendarDate, event: MemorialEvent): void {
-    if (date > this.horizon) return;
+    if (date > this.horizon || (date === this.horizon && deceasedId > this.lastPerson)) return;
     const id = reminderId(date, deceasedId);
     if (!this.wanted(id, date, event)) return;
     const day = this.days.get(id);
     if (day) day.events.push(event);
     else this.days.set(id, { id, deceasedId, date, events: [event] });
-    if (this.days.size >= this.trimAt) this.trim();
+    if (this.days.size >= this.count * 2) this.trim();
   }
 
   inOrder(): RemindedDay[] {
-    return [...this.days.values()].sort((a, b) => (a.id < b.id ? -1 : 1)).slice(0, this.count);
+    this.trim();
+    return [...this.days.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
   }
 
   private trim(): void {
-    const dates = Array.from(this.days.values(), ({ date }) => date).sort();
-    this.horizon = dates[this.count - 1] ?? this.horizon;
-    this.serviceHorizon = addDays(this.horizon, LIMITS.leadDays);
-    for (const { id, date } of this.days.values()) if (date > this.horizon) this.days.delete(id);
-    this.trimAt = this.days.size * 2;
+    const ids = [...this.days.keys()].sort();
+    const last = this.days.get(ids[this.count - 1] ?? '');
+    if (!last) return;
+    this.horizon = last.date;
+    this.lastPerson = last.deceasedId;
+    this.serviceHorizon = addDays(last.date, LIMITS.leadDays);
+    for (const id of ids.slice(this.count)) this.days.delete(id);
   }
 }

@@ -21,12 +21,24 @@ function addMemorialDays(nearest: NearestDays, person: Deceased, from: CalendarD
   }
 }
 
-function addService(nearest: NearestDays, service: MemorialService, from: CalendarDate): void {
-  const { deceasedId, date, leadDays = DEFAULT_LEAD_DAYS } = service;
-  const event = { kind: 'service', date, service } as const;
-  nearest.add(deceasedId, date, event);
-  const advance = addDays(date, -leadDays);
-  if (advance !== date && advance >= from) nearest.add(deceasedId, advance, event);
+function addServices(
+  nearest: NearestDays,
+  services: readonly MemorialService[],
+  people: readonly Deceased[],
+  from: CalendarDate,
+): void {
+  const ids = new Set(people.map(({ id }) => id));
+  // Date arithmetic is the dear part, and the services near enough to matter share few dates.
+  const daysBefore: Record<CalendarDate, CalendarDate[]> = {};
+  for (const service of services) {
+    const { deceasedId, date, status, leadDays = DEFAULT_LEAD_DAYS } = service;
+    if (service.deleted || date > nearest.serviceHorizon || date < from) continue;
+    if (status === 'done' || status === 'cancelled' || !ids.has(deceasedId)) continue;
+    const event = { kind: 'service', date, service } as const;
+    const advance = ((daysBefore[date] ??= [])[leadDays] ??= addDays(date, -leadDays));
+    nearest.add(deceasedId, date, event);
+    if (leadDays > 0 && advance >= from) nearest.add(deceasedId, advance, event);
+  }
 }
 
 /** The first 60 reminders from a day on, of those that `wanted` lets through. */
@@ -42,14 +54,7 @@ export function nearestReminders(
   if (settings.monthlyOn || settings.anniversaryOn) {
     for (const person of remembered) addMemorialDays(nearest, person, from, settings);
   }
-  if (settings.servicesOn) {
-    const ids = new Set(remembered.map(({ id }) => id));
-    for (const service of services) {
-      if (service.deleted || service.date < from || service.date > nearest.serviceHorizon) continue;
-      const over = service.status === 'done' || service.status === 'cancelled';
-      if (!over && ids.has(service.deceasedId)) addService(nearest, service, from);
-    }
-  }
+  if (settings.servicesOn) addServices(nearest, services, remembered, from);
 
   const days = nearest.inOrder();
   const firstDayLeftOut = days[LIMITS.pendingReminders]?.date;
