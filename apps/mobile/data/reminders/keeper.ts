@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FaultReporter } from '@memorial/core';
 import { rebuildOnce, type RebuildOutcome, type RebuildParts } from './rebuild';
+import type { NotificationPermission } from './scheduler';
 
 const FIRST_RETRY_MS = 3000;
 
@@ -9,6 +10,13 @@ export interface ReminderStatus extends Omit<RebuildOutcome, 'errors'> {
   failed: boolean;
   /** When one last went through without a fault. */
   rebuiltAt?: number;
+}
+
+export type Problem = Exclude<NotificationPermission, 'granted'> | 'failed';
+
+export function problemIn({ permission = 'granted', failed }: ReminderStatus): Problem | undefined {
+  if (permission !== 'granted') return permission;
+  return failed ? 'failed' : undefined;
 }
 
 export interface ReminderKeeper {
