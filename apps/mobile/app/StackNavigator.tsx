@@ -9,6 +9,7 @@ import { ResetPasswordScreen } from './club/ResetPasswordScreen';
 import { SignInScreen } from './club/SignInScreen';
 import { DeceasedDetailScreen } from './deceased/DeceasedDetailScreen';
 import { DeceasedFormScreen } from './deceased/DeceasedFormScreen';
+import { MailPreviewScreen } from './notify/MailPreviewScreen';
 import { NotifyEmailsScreen } from './notify/NotifyEmailsScreen';
 import type { StackParams } from './routes';
 import { ServiceFormScreen } from './services/ServiceFormScreen';
@@ -37,6 +38,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ServiceForm" component={ServiceFormScreen} />
 
       <Stack.Screen name="NotifyEmails" component={NotifyEmailsScreen} />
+      <Stack.Screen name="MailPreview" component={MailPreviewScreen} />
 
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ServiceKey } from '@memorial/core';
+import type { Relation, ServiceKey } from '@memorial/core';
 
 export type TabName = 'Home' | 'FamilyTree' | 'Coupons' | 'Magnifier' | 'Club';
 export type TabParams = Record<TabName, undefined>;
@@ -13,6 +13,7 @@ export type StackParams = {
   ServiceForm: { deceasedId: string; serviceId?: string; standardKey?: ServiceKey };
 
   NotifyEmails: { deceasedId: string; serviceId?: string };
+  MailPreview: { serviceId: string };
 
   SignIn: undefined;
   ResetPassword: { email: string };
@@ -30,7 +31,7 @@ export type StackParams = {
   QrScan: undefined;
   Announcements: undefined;
 
-  MemberForm: { memberId?: string };
+  MemberForm: { memberId?: string; addTo?: { memberId: string; relation: Relation } };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

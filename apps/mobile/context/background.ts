@@ -1,11 +1,12 @@
 import { defineBackgroundTask, registerBackgroundTask } from '@/device/background-task';
 import { reportFault } from './faults';
+import { catchUpOnMail } from './mail';
 import { openRecords } from './records';
 import { reminders } from './reminders';
 import { catchUp } from './sync-triggers';
 
 /** What the background task does once the records are read. No feature has been started then. */
-const JOBS: (() => Promise<unknown>)[] = [catchUp];
+const JOBS: (() => Promise<unknown>)[] = [() => catchUp().then(catchUpOnMail)];
 
 defineBackgroundTask(async () => {
   await openRecords();

@@ -1,11 +1,21 @@
 import { startBackgroundTask } from './background';
+import { startMail } from './mail';
+import { startChangeNotices } from './mail-notices';
 import { startNetwork } from './network';
 import { startPhotoSweep } from './photos';
 import { startReminders } from './reminders';
 import { startSync } from './sync-triggers';
 
 /** What runs while the app is open. Each starts once the records are read, and returns how to stop it. */
-const FEATURES: (() => () => void)[] = [startReminders, startBackgroundTask, startPhotoSweep, startNetwork, startSync];
+const FEATURES: (() => () => void)[] = [
+  startReminders,
+  startBackgroundTask,
+  startPhotoSweep,
+  startNetwork,
+  startMail,
+  startChangeNotices,
+  startSync,
+];
 
 export function startFeatures(): () => void {
   const stops = FEATURES.map((start) => start());

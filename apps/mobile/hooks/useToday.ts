@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { localClock, type CalendarDate } from '@memorial/core';
 
 // Looking twice a minute also notices a changed clock or zone, which one timer set for midnight would not.
-function watchClock(onTick: () => void): () => void {
+export function watchClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, 30_000);
   const foreground = AppState.addEventListener('change', onTick);
   return () => {

@@ -1,6 +1,41 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { settleLinks } from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { EmptyState } from '@/components/item/EmptyState';
+import { Screen, useContentPadding } from '@/components/layout/Screen';
+import { ExcessNotice } from '@/components/tree/ExcessNotice';
+import { TreeCanvas } from '@/components/tree/TreeCanvas';
+import { tw } from '@/constants/theme';
+import { useRecords } from '@/hooks/useRecords';
 
 export function FamilyTreeScreen(): ReactElement {
-  return <Screen title="FamilyTree">{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const members = useRecords('treeMembers');
+  const links = useRecords('treeLinks');
+  const { valid, excess } = useMemo(() => settleLinks(links), [links]);
+  const { paddingBottom } = useContentPadding();
+
+  if (!members.length) {
+    return (
+      <Screen title={t('tree.title')}>
+        <EmptyState icon="tree" title={t('tree.empty')} message={t('tree.emptyHint')}>
+          <PillButton label={t('tree.addFirst')} onPress={() => navigation.navigate('MemberForm', {})} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('tree.title')} scroll={false}>
+      <View style={[tw`flex-1`, { paddingBottom }]}>
+        <View style={tw`px-3.5 pt-2`}>
+          <ExcessNotice members={members} excess={excess} />
+        </View>
+        <TreeCanvas members={members} links={valid} />
+      </View>
+    </Screen>
+  );
 }

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { NotifyEmail } from '@memorial/core';
+import { RoundButton } from '@/components/button/RoundButton';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+import { confirm } from '@/context/dialog';
+import { editor } from '@/context/records';
+import { showSuccess } from '@/context/toast';
+import { useAction } from '@/hooks/useAction';
+import type { MailLine } from '@/hooks/useMailWords';
+
+interface Props {
+  row: NotifyEmail;
+  /** Repeats of the address, which would otherwise take its place when it is removed. */
+  copies?: NotifyEmail[];
+  lines: MailLine[];
+  children?: ReactNode;
+}
+
+export function AddressRow({ row, copies = [], lines, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { address } = row;
+  const [remove] = useAction(async () => {
+    const question = { title: t('notify.removeQuestion'), message: address, confirm: t('notify.remove') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    for (const { id } of [...copies, row]) await editor.remove('notifyEmails', id);
+    showSuccess(t('notify.removed'));
+  });
+  return (
+    <View role="group" aria-label={address} style={tw`gap-2`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <View style={tw`flex-1`}>
+          <Words>{address}</Words>
+          {lines.map(({ text, tone }) => (
+            <Words key={text} type="small" tone={tone}>
+              {text}
+            </Words>
+          ))}
+        </View>
+        <RoundButton icon="close" label={t('notify.removeLabel', { address })} onPress={remove} />
+      </View>
+      {children}
+    </View>
+  );
+}

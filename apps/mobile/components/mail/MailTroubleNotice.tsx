@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { serviceTitle } from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { LinkRow } from '@/components/item/LinkRow';
+import { Notice } from '@/components/item/Notice';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+import { store } from '@/context/records';
+import { SEEN_MAIL_TROUBLE, troubleKey } from '@/data/mail/trouble';
+import { useAction } from '@/hooks/useAction';
+import { useLocalValue } from '@/hooks/useLocalValue';
+import { useMailTrouble } from '@/hooks/useMail';
+import { useLanguage } from '@/hooks/useSettings';
+
+/** For Home, since nobody goes looking for an e-mail that failed. Once closed, it returns only for a new failure. */
+export function MailTroubleNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const all = useMailTrouble();
+  const seen = useLocalValue(SEEN_MAIL_TROUBLE);
+  const [close] = useAction(() =>
+    store.writeLocal(
+      SEEN_MAIL_TROUBLE,
+      all.map(({ delivery }) => troubleKey(delivery)),
+    ),
+  );
+  const troubles = all.filter(({ delivery }) => !seen.includes(troubleKey(delivery)));
+  if (!troubles.length) return null;
+
+  const oneEach = new Map(troubles.map((trouble) => [trouble.service?.id ?? trouble.delivery.id, trouble]));
+  return (
+    <Notice trouble title={t('mail.trouble.title', { count: troubles.length })}>
+      {[...oneEach].map(([key, { delivery, person, service }]) =>
+        person && service ? (
+          <LinkRow
+            key={key}
+            label={t('mail.trouble.about', { name: person.name, title: serviceTitle(service, language) })}
+            detail={t('mail.trouble.open')}
+            onPress={() => navigation.navigate('NotifyEmails', { deceasedId: person.id, serviceId: service.id })}
+          />
+        ) : (
+          <Words key={key}>{t('mail.trouble.deleted', { address: delivery.address })}</Words>
+        ),
+      )}
+      <PillButton look="link" label={t('common.close')} onPress={close} style={tw`-my-2`} />
+    </Notice>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { relativeIn } from '@memorial/core';
+import { RoundButton } from '@/components/button/RoundButton';
+import { Section } from '@/components/layout/Section';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+import { confirm } from '@/context/dialog';
+import { editor } from '@/context/records';
+import { useAction } from '@/hooks/useAction';
+import { useRecords } from '@/hooks/useRecords';
+
+/** A member's links, each of which can be taken back. */
+export function RelativeList({ memberId }: { memberId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const members = useRecords('treeMembers');
+  const relatives = useRecords('treeLinks').flatMap((link) => {
+    const relative = relativeIn(link, memberId);
+    const name = members.find(({ id }) => id === relative?.id)?.name;
+    return relative ? { linkId: link.id, relation: relative.relation, name } : [];
+  });
+  const [unlink] = useAction(async (linkId: string, title: string) => {
+    const question = { title, message: t('tree.unlinkMessage'), confirm: t('tree.unlink'), destructive: true };
+    if (await confirm(question)) await editor.remove('treeLinks', linkId);
+  });
+  if (!relatives.length) return null;
+  return (
+    <Section title={t('tree.form.relatives')}>
+      {relatives.map(({ linkId, relation, name }) => {
+        const label = t('tree.unlinkLabel', { name });
+        return (
+          <View key={linkId} style={tw`flex-row items-center gap-3`}>
+            <View style={tw`flex-1`}>
+              <Words type="small" tone="secondary">
+                {t(`tree.relation.${relation}`)}
+              </Words>
+              <Words>{name}</Words>
+            </View>
+            <RoundButton icon="close" label={label} onPress={() => unlink(linkId, label)} />
+          </View>
+        );
+      })}
+    </Section>
+  );
+}

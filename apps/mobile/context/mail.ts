@@ -1,0 +1,63 @@
+import type { MailOverview } from '@memorial/core';
+import { failureCode } from '@/data/api/client';
+import { createChangeQueue } from '@/data/mail/change-queue';
+import { createMailClient } from '@/data/mail/mail-client';
+import { MAIL_CACHE, msUntilNextLook } from '@/data/mail/overview';
+import { CLOCK_OFFSET, valueIn } from '@/data/store/local-values';
+import { api } from './api';
+import { reportFault } from './faults';
+import { newId, store } from './records';
+import { session } from './session';
+import { onSyncFinished, syncNow } from './sync';
+
+/** E-mails go by the server's clock, whatever the phone's says. */
+export const serverNow = (): Date => new Date(Date.now() + store.readLocal(CLOCK_OFFSET));
+
+const accountId = (): string | undefined => session.getState().profile?.account.id;
+
+export const serviceChanges = createChangeQueue(store, newId, serverNow);
+export const mailClient = createMailClient({ store, changes: serviceChanges, api, accountId });
+
+// Each failure here is reported where it arises, and the next sync tries again.
+export const untilNextSync = (): void => undefined;
+
+export const catchUpOnMail = (): Promise<void> =>
+  mailClient.catchUp().catch((error: unknown) => {
+    const code = failureCode(error);
+    if (code !== 'offline' && code !== 'unauthorized') reportFault('sync-failed', error);
+  });
+
+/** Syncs, which brings `emailSentAt` and is followed by a look at the e-mails' states. */
+export const refreshMail = (): Promise<void> => syncNow().catch(untilNextSync);
+
+const sentCount = (overview: MailOverview): number =>
+  overview.deliveries.filter(({ state }) => state === 'sent').length;
+
+const dropCache = (): void => void store.writeLocal(MAIL_CACHE, null).catch(untilNextSync);
+
+/** Keeps the e-mails' states current while the app is open, and drops them with the account. */
+export function startMail(): () => void {
+  let nextLook: ReturnType<typeof setTimeout> | undefined;
+  if (!accountId() && store.readLocal(MAIL_CACHE)) dropCache();
+
+  const stops = [
+    onSyncFinished(() => void catchUpOnMail()),
+    session.subscribe(({ profile }, before) => {
+      if (before.profile && profile?.account.id !== before.profile.account.id) dropCache();
+    }),
+    store.state.subscribe((state, before) => {
+      const [overview, earlier] = [valueIn(state.local, MAIL_CACHE), valueIn(before.local, MAIL_CACHE)];
+      if (overview === earlier) return;
+      clearTimeout(nextLook);
+      if (!overview) return;
+      // A message that left just after the last sync has set an `emailSentAt` that the phone lacks.
+      const wait =
+        earlier && sentCount(overview) > sentCount(earlier) ? 0 : msUntilNextLook(overview, serverNow().getTime());
+      if (wait !== undefined) nextLook = setTimeout(() => void refreshMail(), wait);
+    }),
+  ];
+  return () => {
+    clearTimeout(nextLook);
+    stops.forEach((stop) => stop());
+  };
+}

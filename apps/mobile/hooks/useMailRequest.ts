@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { describeCallFailure } from '@/context/api';
+import { confirm } from '@/context/dialog';
+import { refreshMail } from '@/context/mail';
+import { syncNow } from '@/context/sync';
+import { showSuccess } from '@/context/toast';
+import { failureCode } from '@/data/api/client';
+import { useAction } from './useAction';
+
+/** Asks, brings the server up to date, and then has it send something. */
+export function useMailRequest(
+  question: { title: string; message: string },
+  request: () => Promise<void>,
+): [run: () => Promise<void>, busy: boolean] {
+  const { t } = useTranslation();
+  return useAction(
+    async () => {
+      if (!(await confirm({ ...question, confirm: t('notify.sendNow.confirm') }))) return;
+      await syncNow();
+      await request().catch((error: unknown) => {
+        // It may have gone through with only the answer lost.
+        void refreshMail();
+        throw error;
+      });
+      showSuccess(t('notify.onItsWay'));
+    },
+    (error) => {
+      const code = failureCode(error);
+      return code === 'conflict' || code === 'not_found' ? t('notify.outdated') : describeCallFailure(error);
+    },
+  );
+}
