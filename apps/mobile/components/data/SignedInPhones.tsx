@@ -24,7 +24,7 @@ function PhoneRow({ phone, onSignedOut }: { phone: SignedInPhone; onSignedOut():
 
   const [signOut, busy] = useAction(async () => {
     const question = { title: t('yourData.phones.ask', { name }), message: t('yourData.phones.askMessage') };
-    if (!(await confirm({ ...question, confirm: t('yourData.phones.signOut'), destructive: true }))) return;
+    if (!(await confirm({ ...question, confirm: t('yourData.phones.confirm'), destructive: true }))) return;
     await api.delete(`/account/phones/${phone.id}`).catch((error: unknown) => {
       if (failureCode(error) !== 'not_found') throw error;
     });

@@ -26,6 +26,7 @@ export const yourData = defineText(
       signOutNamed: 'Sign out: {{name}}',
       ask: 'Sign out “{{name}}”?',
       askMessage: 'It will no longer receive or change your records. What it already holds stays on it.',
+      confirm: 'Sign out that phone',
       done: 'That phone has been signed out',
     },
     held: {
@@ -75,7 +76,7 @@ export const yourData = defineText(
     },
   },
   {
-    title: 'お客様のデータ',
+    title: 'あなたのデータ',
     whereSignedIn: '記録は、この端末と、運営会社のサーバーに保存されています。',
     whereSignedOut: 'ログインしていないため、この端末の記録はどこにも送られません。',
     details: {
@@ -99,6 +100,7 @@ export const yourData = defineText(
       signOutNamed: 'ログアウト：{{name}}',
       ask: '「{{name}}」をログアウトしますか',
       askMessage: 'その端末では、記録の受け取りや変更ができなくなります。すでに入っている記録は、その端末に残ります。',
+      confirm: 'ログアウトする',
       done: '端末をログアウトしました',
     },
     held: {
