@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Relation, ServiceKey } from '@memorial/core';
+import type { Relation } from '@memorial/core';
 
 export type TabName = 'Home' | 'FamilyTree' | 'Coupons' | 'Magnifier' | 'Club';
 export type TabParams = Record<TabName, undefined>;
@@ -8,9 +8,9 @@ export type TabParams = Record<TabName, undefined>;
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  DeceasedDetail: { deceasedId: string };
+  DeceasedDetail: { deceasedId: string; justAdded?: boolean };
   DeceasedForm: { deceasedId?: string } | undefined;
-  ServiceForm: { deceasedId: string; serviceId?: string; standardKey?: ServiceKey };
+  ServiceForm: { deceasedId: string; serviceId?: string };
 
   NotifyEmails: { deceasedId: string; serviceId?: string };
   MailPreview: { serviceId: string };

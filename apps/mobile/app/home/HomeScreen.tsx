@@ -1,6 +1,95 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { byNextEvent, matchesSearch } from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { HomeNotices } from '@/components/home/HomeNotices';
+import { PersonCard } from '@/components/home/PersonCard';
+import { PillInput } from '@/components/input/PillInput';
+import { EmptyState } from '@/components/item/EmptyState';
+import { Screen, useContentPadding } from '@/components/layout/Screen';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+import { choose } from '@/context/dialog';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+
+const SEARCH_FROM_PEOPLE = 10;
 
 export function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const padding = useContentPadding();
+  const today = useToday();
+  const people = useRecords('deceased');
+  const services = useRecords('services');
+  const [search, setSearch] = useState('');
+  const cards = useMemo(() => byNextEvent(people, services, today), [people, services, today]);
+  const found = useMemo(() => cards.filter(({ person }) => matchesSearch(person, search)), [cards, search]);
+
+  const waysToAdd = [
+    { value: 'DeceasedForm', label: t('home.manual') } as const,
+    { value: 'QrScan', label: t('home.scan') } as const,
+  ];
+
+  async function add(): Promise<void> {
+    const way = await choose({ title: t('home.addTitle'), choices: waysToAdd });
+    if (way) navigation.navigate(way);
+  }
+
+  if (people.length === 0) {
+    return (
+      <Screen title={t('common.appName')}>
+        <HomeNotices />
+        <EmptyState icon="person" title={t('home.empty.title')} message={t('home.empty.message')}>
+          {waysToAdd.map(({ value, label }, index) => (
+            <PillButton
+              key={value}
+              label={label}
+              look={index ? 'outline' : 'filled'}
+              onPress={() => navigation.navigate(value)}
+            />
+          ))}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('common.appName')} scroll={false}>
+      <FlashList
+        data={found}
+        keyExtractor={({ person }) => person.id}
+        renderItem={({ item }) => <PersonCard {...item} today={today} />}
+        contentContainerStyle={padding}
+        keyboardShouldPersistTaps="handled"
+        // Whoever comes to the top should be seen there, not pushed out of view above the card that was first.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={tw`gap-3.5`}>
+            <HomeNotices />
+            <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
+              <Words type="title" role="heading" aria-level={2}>
+                {t('home.heading')}
+              </Words>
+              <PillButton icon="plus" label={t('common.add')} onPress={add} />
+            </View>
+            {(people.length >= SEARCH_FROM_PEOPLE || search !== '') && (
+              <PillInput
+                label={t('home.search')}
+                value={search}
+                onChangeText={setSearch}
+                autoCorrect={false}
+                returnKeyType="search"
+                clearButtonMode="always"
+                hint={found.length ? undefined : t('home.noMatch')}
+              />
+            )}
+          </View>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,18 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/routes';
+import { PersonGone } from '@/components/deceased/PersonGone';
 import { Screen } from '@/components/layout/Screen';
+import { ServiceForm } from '@/components/services/ServiceForm';
+import { useRecord } from '@/hooks/useRecords';
 
-export function ServiceFormScreen(): ReactElement {
-  return <Screen title="ServiceForm">{null}</Screen>;
+export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { deceasedId, serviceId } = route.params;
+  const person = useRecord('deceased', deceasedId);
+  return (
+    <Screen title={t(serviceId ? 'services.form.edit' : 'services.form.add')}>
+      {person ? <ServiceForm person={person} serviceId={serviceId} /> : <PersonGone />}
+    </Screen>
+  );
 }

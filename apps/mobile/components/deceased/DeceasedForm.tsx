@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { deceasedFormSchema, deceasedFormText, LIMITS, type DeceasedDetails } from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { DateField } from '@/components/input/DateField';
+import { PhotoField } from '@/components/input/PhotoField';
+import { TextField } from '@/components/input/TextField';
+import { Notice } from '@/components/item/Notice';
+import { showSuccess } from '@/context/toast';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useSavePerson, type BeforeStore } from '@/hooks/useSavePerson';
+import { useLanguage } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
+
+interface Props {
+  /** The person to edit, or the id that a new one will get. */
+  id: string;
+  /** What a new person's form starts with. */
+  initial?: Partial<DeceasedDetails>;
+  beforeStore?: BeforeStore;
+  /** Stands above Save. */
+  children?: ReactNode;
+}
+
+// Correction and autofill would put the user's own name, or a common word, in place of a rare name.
+const NAME_INPUT = { autoCorrect: false, autoComplete: 'off', autoCapitalize: 'words' } as const;
+
+/** The fields and the Save button, for a `Screen`. Saving leads to the person's Detail. */
+export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const today = useToday();
+  const current = useRecord('deceased', id);
+  const [original] = useState(current);
+  const isFull = useRecords('deceased').length >= LIMITS.people;
+
+  // A death entered in Japan can still be "tomorrow" where the phone is now.
+  const latest = original && original.deathDate > today ? original.deathDate : today;
+  const { control, formState, getFieldState, handleSubmit, trigger } = useForm({
+    resolver: zodResolver(deceasedFormSchema(latest, language)),
+    defaultValues: deceasedFormText(original ?? initial, language),
+    mode: 'onTouched',
+  });
+  const release = useLeaveGuard(formState.isDirty);
+  const savePerson = useSavePerson({ id, original, beforeStore });
+
+  // Mending the death date may also mend the birthday's error.
+  const deathDate = useWatch({ control, name: 'deathDate' });
+  useEffect(() => {
+    if (getFieldState('birthDate').invalid) void trigger('birthDate');
+  }, [deathDate, getFieldState, trigger]);
+
+  const [save, saving] = useAction(
+    handleSubmit(async (details) => {
+      if (!(await savePerson(details))) return;
+      release();
+      showSuccess(t('common.saved'));
+      navigation.dispatch(StackActions.popTo('DeceasedDetail', { deceasedId: id, justAdded: !original }));
+    }),
+  );
+
+  return (
+    <>
+      {original && !current && <Notice message={t('deceased.form.deletedMeanwhile')} />}
+      {!original && !current && isFull && (
+        <Notice trouble message={t('deceased.form.full', { limit: LIMITS.people })} />
+      )}
+      <PhotoField control={control} name="photoUrl" />
+      <TextField control={control} name="name" label={t('deceased.form.name')} {...NAME_INPUT} />
+      <TextField control={control} name="reading" label={t('deceased.form.reading')} {...NAME_INPUT} />
+      <DateField control={control} name="deathDate" label={t('deceased.form.deathDate')} notFuture />
+      <DateField control={control} name="birthDate" label={t('deceased.birthday')} notFuture />
+      <TextField control={control} name="posthumousName" label={t('deceased.posthumousName')} {...NAME_INPUT} />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('deceased.notes')}
+        hint={t('deceased.form.notesHint')}
+        multiline
+      />
+      {children}
+      <PillButton label={t('common.save')} busy={saving} onPress={save} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { inStableOrder } from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { Section } from '@/components/layout/Section';
+import { Words } from '@/components/text/Words';
+import { useRecords } from '@/hooks/useRecords';
+
+export function NotifyAddresses({ deceasedId }: { deceasedId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rows = inStableOrder(useRecords('notifyEmails').filter((row) => row.deceasedId === deceasedId));
+  return (
+    <Section title={t('deceased.addresses.title')}>
+      {rows.map(({ id, address }) => (
+        <Words key={id}>{address}</Words>
+      ))}
+      {rows.length === 0 && <Words tone="secondary">{t('deceased.addresses.none')}</Words>}
+      <PillButton
+        look="outline"
+        label={t(rows.length ? 'deceased.addresses.manage' : 'deceased.addresses.add')}
+        onPress={() => navigation.navigate('NotifyEmails', { deceasedId })}
+      />
+    </Section>
+  );
+}

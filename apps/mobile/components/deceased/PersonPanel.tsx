@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { ageAtDeath, formatDate, type Deceased } from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { Tappable } from '@/components/button/Tappable';
+import { FactRow } from '@/components/item/FactRow';
+import { Portrait } from '@/components/item/Portrait';
+import { Panel, Rule } from '@/components/layout/Panel';
+import { DialogFrame } from '@/components/modal/DialogFrame';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+import { usePhotoUri } from '@/hooks/usePhotoUri';
+import { useLanguage } from '@/hooks/useSettings';
+
+function EnlargeablePortrait({ name, photoUrl }: Pick<Deceased, 'name' | 'photoUrl'>): ReactElement {
+  const { t } = useTranslation();
+  const uri = usePhotoUri(photoUrl);
+  const [enlarged, setEnlarged] = useState(false);
+  const portrait = <Portrait name={name} photoUrl={photoUrl} size={84} />;
+  if (!uri) return portrait;
+  return (
+    <>
+      <Tappable aria-label={t('deceased.viewPhoto')} onPress={() => setEnlarged(true)}>
+        {portrait}
+      </Tappable>
+      {enlarged && (
+        <DialogFrame title={name} onDismiss={() => setEnlarged(false)}>
+          <Image
+            source={{ uri }}
+            accessibilityLabel={name}
+            accessibilityIgnoresInvertColors
+            style={tw`aspect-square w-full rounded-xl`}
+          />
+          <PillButton look="outline" label={t('common.close')} onPress={() => setEnlarged(false)} />
+        </DialogFrame>
+      )}
+    </>
+  );
+}
+
+export function PersonPanel({ person }: { person: Deceased }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { name, reading, posthumousName, birthDate, deathDate, photoUrl } = person;
+  return (
+    <Panel>
+      <View style={tw`flex-row items-center gap-3`}>
+        <EnlargeablePortrait name={name} photoUrl={photoUrl} />
+        <View style={tw`flex-1`}>
+          {reading ? (
+            <Words type="small" tone="secondary">
+              {reading}
+            </Words>
+          ) : null}
+          <Words type="title" role="heading" aria-level={2}>
+            {name}
+          </Words>
+          {posthumousName ? (
+            <Words tone="secondary" accessibilityHint={t('deceased.posthumousName')}>
+              {posthumousName}
+            </Words>
+          ) : null}
+        </View>
+      </View>
+      <Rule />
+      {birthDate ? <FactRow label={t('deceased.birthday')} value={formatDate(birthDate, language)} /> : null}
+      <FactRow label={t('deceased.deathDate')} value={formatDate(deathDate, language)} />
+      {birthDate ? (
+        <FactRow label={t('deceased.age')} value={t('deceased.ageValue', { ...ageAtDeath(birthDate, deathDate) })} />
+      ) : null}
+    </Panel>
+  );
+}

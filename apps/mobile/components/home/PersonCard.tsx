@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDate, type CalendarDate, type PersonWithNextEvent } from '@memorial/core';
+import { Tappable } from '@/components/button/Tappable';
+import { EventRow } from '@/components/item/DayRow';
+import { Portrait } from '@/components/item/Portrait';
+import { Panel, Rule } from '@/components/layout/Panel';
+import { Words } from '@/components/text/Words';
+import { tw } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useSettings';
+
+export function PersonCard({ person, next, today }: PersonWithNextEvent & { today: CalendarDate }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  return (
+    <Tappable onPress={() => navigation.navigate('DeceasedDetail', { deceasedId: person.id })} style={tw`mt-3.5`}>
+      <Panel style={tw`p-3.5`}>
+        <View style={tw`flex-row items-center gap-3`}>
+          <Portrait name={person.name} photoUrl={person.photoUrl} />
+          <View style={tw`flex-1`}>
+            <Words type="heading">{person.name}</Words>
+            <Words tone="secondary">{t('home.died', { date: formatDate(person.deathDate, language) })}</Words>
+          </View>
+        </View>
+        <Rule />
+        <EventRow event={next} today={today} />
+      </Panel>
+    </Tappable>
+  );
+}

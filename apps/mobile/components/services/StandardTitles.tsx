@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  furtherServices,
+  standardServices,
+  standardServiceTitle,
+  type CalendarDate,
+  type ServiceKey,
+} from '@memorial/core';
+import { PillButton } from '@/components/button/PillButton';
+import { ChoicePills } from '@/components/input/ChoicePills';
+import { tw } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useSettings';
+
+interface Props {
+  deathDate: CalendarDate;
+  value?: ServiceKey;
+  startOpen: boolean;
+  onChoose(key: ServiceKey): void;
+}
+
+/** The ten standard titles, and under "More" those that fewer families hold. It folds away once one is chosen. */
+export function StandardTitles({ deathDate, value, startOpen, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [shown, setShown] = useState<'none' | 'usual' | 'all'>(startOpen ? 'usual' : 'none');
+
+  const group = (label: string, list: typeof standardServices): ReactElement => (
+    <ChoicePills
+      label={label}
+      value={value}
+      choices={list(deathDate).map(({ key }) => ({ value: key, label: standardServiceTitle(key, language) }))}
+      onChange={(key) => {
+        setShown('none');
+        onChoose(key);
+      }}
+    />
+  );
+
+  return (
+    <View style={tw`gap-2`}>
+      {shown !== 'none' && group(t('services.form.showStandard'), standardServices)}
+      {shown === 'all' ? (
+        group(t('services.form.more'), furtherServices)
+      ) : (
+        <PillButton
+          look="link"
+          icon="down"
+          label={t(shown === 'none' ? 'services.form.showStandard' : 'services.form.more')}
+          onPress={() => setShown(shown === 'none' ? 'usual' : 'all')}
+          style={tw`self-start`}
+        />
+      )}
+    </View>
+  );
+}

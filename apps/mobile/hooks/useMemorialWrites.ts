@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { formatDay, serviceTitle, type Deceased, type MemorialService } from '@memorial/core';
+import { confirm } from '@/context/dialog';
+import { editor } from '@/context/records';
+import { showSuccess } from '@/context/toast';
+import type { Edit } from '@/data/store/record-editor';
+import { useLanguage } from './useSettings';
+
+interface MemorialWrites {
+  save(...edits: Edit[]): Promise<void>;
+  /** Both ask first, and tell whether the record was deleted. */
+  deletePerson(person: Deceased): Promise<boolean>;
+  deleteService(service: MemorialService): Promise<boolean>;
+}
+
+/** Every write that the screens make to a person or a service goes through here. */
+export function useMemorialWrites(): MemorialWrites {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  async function remove(
+    kind: 'deceased' | 'services',
+    id: string,
+    question: { title: string; message: string },
+  ): Promise<boolean> {
+    if (!(await confirm({ ...question, confirm: t('common.delete'), destructive: true }))) return false;
+    await editor.remove(kind, id);
+    showSuccess(t('deceased.remove.done'));
+    return true;
+  }
+
+  return {
+    save: (...edits) => editor.save(...edits),
+    deletePerson: ({ id, name }) =>
+      remove('deceased', id, { title: t('deceased.remove.title', { name }), message: t('deceased.remove.message') }),
+    deleteService: (service) =>
+      remove('services', service.id, {
+        title: t('services.remove.title'),
+        message: t('services.remove.message', {
+          title: serviceTitle(service, language),
+          date: formatDay(service.date, language),
+        }),
+      }),
+  };
+}

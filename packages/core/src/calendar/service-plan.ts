@@ -1,0 +1,45 @@
+import { LANGUAGES, type Language } from '../language';
+import type { MemorialService } from '../records/schemas';
+import type { CalendarDate } from './dates';
+import { SERVICE_KEYS, standardServiceDate, standardServiceTitle, type ServiceKey } from './standard-services';
+import { eventKey } from './timeline';
+
+type Services = readonly MemorialService[];
+
+export function standardKeyOfTitle(title: string, language: Language): ServiceKey | undefined {
+  const typed = title.trim().toLowerCase();
+  return SERVICE_KEYS.find((key) => standardServiceTitle(key, language) === typed);
+}
+
+/** Whether one person's services include a standard one, in any state: a cancelled one is not suggested again. */
+export const hasStandardService = (services: Services, key: ServiceKey): boolean =>
+  services.some(({ standardKey, title }) =>
+    standardKey ? standardKey === key : LANGUAGES.some((language) => standardServiceTitle(key, language) === title),
+  );
+
+/** The planned standard services that still sit on their suggested day, each with its day after the correction. */
+export function servicesToMove(
+  services: Services,
+  deathDate: { before: CalendarDate; after: CalendarDate },
+): { service: MemorialService; date: CalendarDate }[] {
+  return services.flatMap((service) => {
+    const { standardKey, status } = service;
+    if (!standardKey || status !== 'planned') return [];
+    const date = standardServiceDate(deathDate.after, standardKey);
+    const onItsDay = service.date === standardServiceDate(deathDate.before, standardKey);
+    return onItsDay && date !== service.date ? [{ service, date }] : [];
+  });
+}
+
+export const isAhead = ({ status, date }: MemorialService, today: CalendarDate): boolean =>
+  status === 'planned' && date >= today;
+
+/** Those ahead, soonest first, and all the others, latest first. */
+export function splitServices(services: Services, today: CalendarDate): Record<'ahead' | 'others', MemorialService[]> {
+  const rank = (service: MemorialService): string => eventKey({ kind: 'service', date: service.date, service });
+  const inOrder = [...services].sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
+  return {
+    ahead: inOrder.filter((service) => isAhead(service, today)),
+    others: inOrder.filter((service) => !isAhead(service, today)).reverse(),
+  };
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import {
+  formatDate,
+  optionalTypedTime,
+  serviceTitle,
+  standardKeyOfTitle,
+  typedDate,
+  type CalendarDate,
+} from '../../calendar';
+import { plainTypedText } from '../../calendar/typed-text';
+import type { Language } from '../../language';
+import { DEFAULT_LEAD_DAYS, LIMITS } from '../limits';
+import { serviceSchema, type MemorialService } from '../schemas';
+import { requiredText } from '../text-fields';
+import { optionalText } from './form-fields';
+
+const WORDING = {
+  en: {
+    beforeDeath: (death: string) => `A service cannot be before the death date, ${death}. Please check the year.`,
+    leadDays: `Please enter a number of days from 0 to ${LIMITS.leadDays}.`,
+  },
+  ja: {
+    beforeDeath: (death: string) => `命日（${death}）より前の日付です。年をご確認ください。`,
+    leadDays: `0から${LIMITS.leadDays}までの日数を入力してください。`,
+  },
+};
+
+type TypedField = 'title' | 'date' | 'time' | 'venue' | 'notes' | 'leadDays';
+
+export type ServiceFormText = Record<TypedField, string> & Pick<MemorialService, 'status'>;
+export type ServiceDetails = Pick<MemorialService, TypedField | 'standardKey' | 'status'>;
+
+/** `7`, `７`, `七日前` or `7 days`. Nothing for any other text, or a number out of range. */
+export function parseLeadDays(text: string): number | undefined {
+  const digits = /^(\d+) ?(?:日前?|days?)?$/.exec(plainTypedText(text) ?? '')?.[1];
+  return serviceSchema.shape.leadDays.safeParse(Number(digits)).data;
+}
+
+export function serviceFormSchema(
+  deathDate: CalendarDate,
+  language: Language,
+): z.ZodType<ServiceDetails, ServiceFormText> {
+  const wording = WORDING[language];
+  return z
+    .object({
+      title: requiredText(LIMITS.nameLength, language),
+      date: typedDate(language).refine(
+        (date) => date >= deathDate,
+        wording.beforeDeath(formatDate(deathDate, language)),
+      ),
+      time: optionalTypedTime(language),
+      venue: optionalText(LIMITS.venueLength, language),
+      leadDays: z.string().transform(parseLeadDays).pipe(z.number(wording.leadDays)),
+      notes: optionalText(LIMITS.notesLength, language),
+      status: serviceSchema.shape.status.unwrap(),
+    })
+    .transform((details) => ({ ...details, standardKey: standardKeyOfTitle(details.title, language) ?? null }));
+}
+
+export const serviceFormText = (service: Partial<ServiceDetails>, language: Language): ServiceFormText => ({
+  title: serviceTitle({ title: '', ...service }, language),
+  date: service.date ? formatDate(service.date, language) : '',
+  time: service.time ?? '',
+  venue: service.venue ?? '',
+  leadDays: String(service.leadDays ?? DEFAULT_LEAD_DAYS),
+  notes: service.notes ?? '',
+  status: service.status ?? 'planned',
+});
