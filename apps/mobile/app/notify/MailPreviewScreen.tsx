@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { serviceMessage } from '@memorial/core';
 import type { ScreenProps } from '@/app/routes';
 import { PillButton } from '@/components/button/PillButton';
-import { EmptyState } from '@/components/item/EmptyState';
+import { PersonGone } from '@/components/deceased/PersonGone';
 import { Notice } from '@/components/item/Notice';
 import { Panel, Rule } from '@/components/layout/Panel';
 import { Screen } from '@/components/layout/Screen';
@@ -24,7 +24,7 @@ export function MailPreviewScreen({ route, navigation }: ScreenProps<'MailPrevie
   if (!service || !person) {
     return (
       <Screen title={t('notify.preview.title')}>
-        <EmptyState icon="mail" title={t('notify.gone')} />
+        <PersonGone />
       </Screen>
     );
   }

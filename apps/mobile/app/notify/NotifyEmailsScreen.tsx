@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LIMITS } from '@memorial/core';
 import type { ScreenProps } from '@/app/routes';
 import { PillButton } from '@/components/button/PillButton';
-import { EmptyState } from '@/components/item/EmptyState';
+import { PersonGone } from '@/components/deceased/PersonGone';
 import { Notice } from '@/components/item/Notice';
 import { Panel } from '@/components/layout/Panel';
 import { Screen } from '@/components/layout/Screen';
@@ -42,7 +42,7 @@ export function NotifyEmailsScreen({ route, navigation }: ScreenProps<'NotifyEma
   if (!person) {
     return (
       <Screen title={t('notify.title')}>
-        <EmptyState icon="person" title={t('notify.gone')} />
+        <PersonGone />
       </Screen>
     );
   }
@@ -84,7 +84,7 @@ export function NotifyEmailsScreen({ route, navigation }: ScreenProps<'NotifyEma
           <Words tone="secondary">{t('notify.noService')}</Words>
           <PillButton
             look="outline"
-            label={t('notify.addService')}
+            label={t('services.add')}
             onPress={() => navigation.navigate('ServiceForm', { deceasedId })}
           />
         </Panel>

@@ -1,8 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS, type NotifyEmail } from '@memorial/core';
 import { Notice } from '@/components/item/Notice';
-import { Panel, Rule } from '@/components/layout/Panel';
+import { Panel } from '@/components/layout/Panel';
+import { RuledList } from '@/components/layout/RuledList';
 import type { AddressMail } from '@/data/mail/service-mail';
 import { useMailWords, type MailLine } from '@/hooks/useMailWords';
 import { AddressRow } from './AddressRow';
@@ -41,18 +42,18 @@ export function AddressList({ addresses, excess, now }: Props): ReactElement {
         </Notice>
       )}
       <Panel>
-        {addresses.map((entry, index) => (
-          <Fragment key={entry.row.id}>
-            {index > 0 && <Rule />}
+        <RuledList>
+          {addresses.map((entry) => (
             <AddressRow
+              key={entry.row.id}
               row={entry.row}
               copies={excess.filter(({ address }) => address === entry.row.address)}
               lines={linesFor(entry)}
             >
               {entry.resendable && <ResendButton delivery={entry.resendable} />}
             </AddressRow>
-          </Fragment>
-        ))}
+          ))}
+        </RuledList>
       </Panel>
     </>
   );

@@ -14,8 +14,8 @@ import { useLocalValue } from '@/hooks/useLocalValue';
 import { useMailTrouble } from '@/hooks/useMail';
 import { useLanguage } from '@/hooks/useSettings';
 
-/** For Home, since nobody goes looking for an e-mail that failed. Once closed, it returns only for a new failure. */
-export function MailTroubleNotice(): ReactElement | null {
+/** Nobody goes looking for an e-mail that failed. Once closed, it returns only for a new failure, or where `always`. */
+export function MailTroubleNotice({ always }: { always?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export function MailTroubleNotice(): ReactElement | null {
       all.map(({ delivery }) => troubleKey(delivery)),
     ),
   );
-  const troubles = all.filter(({ delivery }) => !seen.includes(troubleKey(delivery)));
+  const troubles = all.filter(({ delivery }) => always || !seen.includes(troubleKey(delivery)));
   if (!troubles.length) return null;
 
   const oneEach = new Map(troubles.map((trouble) => [trouble.service?.id ?? trouble.delivery.id, trouble]));
@@ -45,7 +45,7 @@ export function MailTroubleNotice(): ReactElement | null {
           <Words key={key}>{t('mail.trouble.deleted', { address: delivery.address })}</Words>
         ),
       )}
-      <PillButton look="link" label={t('common.close')} onPress={close} style={tw`-my-2`} />
+      {!always && <PillButton look="link" label={t('common.close')} onPress={close} style={tw`-my-2`} />}
     </Notice>
   );
 }

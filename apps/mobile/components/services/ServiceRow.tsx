@@ -14,6 +14,7 @@ import { PillButton } from '@/components/button/PillButton';
 import { Tappable } from '@/components/button/Tappable';
 import { Icon } from '@/components/icons/Icon';
 import { DayRow, DaysLeft } from '@/components/item/DayRow';
+import { ServiceMailLines } from '@/components/mail/ServiceMailLines';
 import { Words } from '@/components/text/Words';
 import { tw } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -62,6 +63,7 @@ export function ServiceRow({ service, deathDate, today }: Props): ReactElement {
               {venue}
             </Words>
           ) : null}
+          <ServiceMailLines service={service} />
         </View>
         <Icon name="forward" size={18} color="link" />
       </Tappable>

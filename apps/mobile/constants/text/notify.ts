@@ -4,7 +4,6 @@ export const notify = defineText(
   {
     title: 'Notify E-mails',
     count: '{{count}} of {{limit}} addresses',
-    gone: 'This record has been deleted',
     none: 'No addresses yet',
     purpose: 'Relatives on this list get one e-mail before each memorial service, with its date and place.',
     signInNeeded: 'Sign-in is needed to send e-mails',
@@ -28,7 +27,6 @@ export const notify = defineText(
       overLimit: 'Over the limit of {{limit}}. It gets no e-mail.',
     },
     noService: 'No service is planned, so there is no e-mail to send yet.',
-    addService: 'Add a memorial service',
     otherService: 'Show another service',
     chooseService: 'Which service?',
     unsynced: 'Your latest changes have not reached the server, so the e-mail does not know of them yet.',
@@ -60,7 +58,6 @@ export const notify = defineText(
   {
     title: '案内メール',
     count: '宛先 {{count}}件（{{limit}}件まで）',
-    gone: 'この記録は削除されました',
     none: '宛先はまだありません',
     purpose: 'ここに登録したご親族に、法要の前に一度、日時と場所をメールでお知らせします。',
     signInNeeded: 'メールを送るにはログインが必要です',
@@ -83,7 +80,6 @@ export const notify = defineText(
       overLimit: '上限の{{limit}}件を超えているため、メールは届きません。',
     },
     noService: '予定している法要がないため、送るメールはまだありません。',
-    addService: '法要を追加',
     otherService: 'ほかの法要を見る',
     chooseService: 'どの法要を表示しますか',
     unsynced: '最新の変更がまだサーバーに届いていないため、メールには反映されていません。',

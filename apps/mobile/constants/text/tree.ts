@@ -96,7 +96,7 @@ export const tree = defineText(
       gender: '性別',
       genders: { m: '男性', f: '女性', unspecified: '指定しない' },
       deceased: '故人の記録',
-      notLinked: '結び付けない',
+      notLinked: '結び付けなし',
       relatives: 'つながり',
       delete: 'この方を削除',
       deleteQuestion: '{{name}}さんを家系図から削除しますか',
