@@ -46,7 +46,7 @@ async function explainAndAsk(): Promise<void> {
   const agreed = await confirm({
     title: i18n.t('reminders.ask.title'),
     message: i18n.t('reminders.ask.message', { time: currentSettings().reminderTime }),
-    confirm: i18n.t('reminders.allow'),
+    confirm: i18n.t('reminders.ask.next'),
     cancel: i18n.t('reminders.ask.later'),
   });
   if (agreed) await allowNotifications();

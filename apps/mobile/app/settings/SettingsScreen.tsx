@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
+import { AccountSection } from '@/components/account/AccountSection';
 import { ChoicePills } from '@/components/input/ChoicePills';
 import { ToggleRow } from '@/components/input/ToggleRow';
 import { LinkRow } from '@/components/item/LinkRow';
@@ -75,9 +76,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </Section>
 
+      <AccountSection />
+
       <Section title={t('settings.data')}>
         <LinkRow
-          label={t('settings.yourData')}
+          label={t('yourData.title')}
           detail={t('settings.yourDataDetail')}
           onPress={() => navigation.navigate('YourData')}
         />

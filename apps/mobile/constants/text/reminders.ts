@@ -10,6 +10,7 @@ export const reminders = defineText(
       title: 'Be reminded of memorial days',
       message:
         'At {{time}} on each monthly death day, anniversary and service, the app can tell you with a notification. The phone will ask for your permission next.',
+      next: 'Continue',
       later: 'Not now',
     },
     problem: {
@@ -85,6 +86,7 @@ export const reminders = defineText(
     ask: {
       title: '大切な日を通知でお知らせします',
       message: '月命日・祥月命日・法要の日の{{time}}に、通知でお知らせします。次に出る確認で「許可」を選んでください。',
+      next: '次へ',
       later: 'あとで',
     },
     problem: {

@@ -16,7 +16,6 @@ export const settings = defineText(
     large: 'Large',
     language: 'Language',
     data: 'Privacy',
-    yourData: 'Your data',
     yourDataDetail: 'What is held, export and restore',
     version: 'Version {{version}}',
     inBrowser: {
@@ -39,7 +38,6 @@ export const settings = defineText(
     large: '大きい',
     language: '言語',
     data: 'プライバシー',
-    yourData: 'あなたのデータ',
     yourDataDetail: '保存している情報、書き出しと復元',
     version: 'バージョン {{version}}',
     inBrowser: {

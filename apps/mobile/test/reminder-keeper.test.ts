@@ -1,0 +1,203 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { addDays, DEFAULT_SETTINGS, localClock, localInstant, standardServices } from '@memorial/core';
+import { editor, newId, store } from '@/context/records';
+import { createReminderKeeper } from '@/data/reminders/keeper';
+import { scheduler } from '@/device/scheduler';
+import { slowReminders } from '../../../packages/core/test/support/day-by-day';
+import {
+  cancelScheduledNotificationAsync as cancelCall,
+  deliverDue,
+  getAllScheduledNotificationsAsync as listCall,
+  loseAlarms,
+  pendingInOrder,
+  schedule,
+  scheduleNotificationAsync as scheduleCall,
+  system,
+} from './support/notifications';
+
+const onAndroid = Platform.OS === 'android';
+const reportFault = jest.fn();
+let settings;
+
+const setClock = (date, time) => jest.setSystemTime(localInstant({ date, time }));
+const launch = () => createReminderKeeper({ scheduler, store, settings: () => settings, channelName: () => 'Days', reportFault });
+const shownAt = () => system.shown.map(({ at }) => Object.values(localClock(new Date(at))).join(' '));
+const never = () => new Promise(() => undefined);
+
+async function register(deathDate, id = newId()) {
+  await editor.save({ kind: 'deceased', id, fields: { name: 'Taro', deathDate } });
+  return id;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  setClock('2027-03-01', '12:00');
+  settings = { ...DEFAULT_SETTINGS, language: 'en' };
+  reportFault.mockClear();
+  await store.open();
+});
+afterEach(() => jest.useRealTimers());
+
+it('makes no call when the same record is saved five times', async () => {
+  const keeper = launch();
+  const id = await register('2024-01-31');
+  await keeper.rebuild();
+  const first = pendingInOrder();
+  for (let save = 0; save < 5; save++) await register('2024-01-31', id).then(keeper.rebuild);
+
+  expect(first).toHaveLength(60);
+  expect(pendingInOrder()).toEqual(first);
+  expect([scheduleCall.mock.calls.length, cancelCall.mock.calls.length]).toEqual([60, 0]);
+});
+
+it('loses none to the cap when all 60 are replaced, and leaves other notifications alone', async () => {
+  await schedule({ identifier: 'other', content: {}, trigger: { type: 'date', date: Date.now() + 60_000 } });
+  const keeper = launch();
+  const id = await register('2024-01-15');
+  await keeper.rebuild();
+  await register('2024-01-20', id);
+  await keeper.rebuild();
+
+  const [other, ...ours] = pendingInOrder();
+  expect(other.id).toBe('other');
+  expect(ours.map(({ at }) => new Date(at).getDate())).toEqual(Array(60).fill(20));
+});
+
+it('runs one rebuild at a time, and one more for all that were asked for meanwhile', async () => {
+  const keeper = launch();
+  const id = await register('2024-01-31');
+  const { promise: gate, resolve: open } = deferred();
+  scheduleCall.mockImplementationOnce((request) => gate.then(() => schedule(request)));
+  void keeper.rebuild();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await editor.remove('deceased', id);
+  const later = Promise.all([keeper.rebuild(), keeper.rebuild(), keeper.rebuild()]);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listCall).toHaveBeenCalledTimes(1);
+  open();
+  await later;
+
+  expect(listCall).toHaveBeenCalledTimes(4);
+  expect(pendingInOrder()).toEqual([]);
+});
+
+function deferred() {
+  let resolve;
+  return { promise: new Promise((done) => (resolve = done)), resolve };
+}
+
+it.each([
+  ['fails', () => Promise.reject(new Error('Taro')), 0],
+  ['never answers', never, 10_000],
+  ['is dropped in silence', async () => 'id', 0],
+])('sets the others when one call %s, says so, and tries again', async (_how, call, wait) => {
+  const keeper = launch();
+  await register('2024-01-31');
+  scheduleCall.mockImplementationOnce(schedule).mockImplementationOnce(call);
+  void keeper.rebuild();
+  await jest.advanceTimersByTimeAsync(wait);
+
+  expect(system.pending.size).toBe(59);
+  expect(keeper.status.getState()).toMatchObject({ failed: true, coveredThrough: '2027-04-29' });
+  expect(reportFault.mock.calls.map(([code]) => code)).toEqual(['schedule-failed']);
+
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(system.pending.size).toBe(60);
+  expect(keeper.status.getState()).toMatchObject({ failed: false, coveredThrough: '2032-03-30' });
+});
+
+it('cancels nothing when the records could not be read, or the system will not list its own', async () => {
+  await register('2024-01-31');
+  await launch().rebuild();
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('locked'));
+  await expect(store.open()).rejects.toThrow();
+  store.state.setState(({ records }) => ({ records: { ...records, deceased: [] } }));
+  await launch().rebuild();
+  await store.open();
+  listCall.mockRejectedValueOnce(new Error('busy'));
+  const keeper = launch();
+  await keeper.rebuild();
+
+  expect(keeper.status.getState().failed).toBe(true);
+  expect(cancelCall).not.toHaveBeenCalled();
+  expect(system.pending.size).toBe(60);
+});
+
+it("remembers over a restart that today's reminder has fired", async () => {
+  await register('2024-01-02');
+  await launch().rebuild();
+  setClock('2027-03-02', '09:00');
+  await deliverDue();
+
+  await store.open();
+  settings.reminderTime = '20:00';
+  await launch().rebuild();
+  setClock('2027-04-03', '00:00');
+  await deliverDue();
+  expect(shownAt()).toEqual(['2027-03-02 08:00', '2027-04-02 20:00']);
+});
+
+it('does not count a reminder as given while notifications were off', async () => {
+  system.permission = 'denied';
+  const keeper = launch();
+  await register('2024-01-02');
+  await keeper.rebuild();
+  setClock('2027-03-02', '09:00');
+  await deliverDue();
+
+  system.permission = 'granted';
+  settings.reminderTime = '20:00';
+  await keeper.rebuild();
+  setClock('2027-03-03', '00:00');
+  await deliverDue();
+  expect(shownAt()).toEqual(['2027-03-02 20:00']);
+});
+
+it(onAndroid ? 'sets the alarms again at launch, after a force stop' : 'sets nothing again at launch', async () => {
+  await register('2024-01-02');
+  await launch().rebuild();
+  if (onAndroid) loseAlarms();
+  scheduleCall.mockClear();
+  await launch().rebuild();
+  setClock('2027-03-03', '00:00');
+  await deliverDue();
+
+  expect(scheduleCall).toHaveBeenCalledTimes(onAndroid ? 60 : 0);
+  expect(shownAt()).toEqual(['2027-03-02 08:00']);
+});
+
+it.each([1, 5, 20])('misses and doubles no day in 33 years for %i people', async (count) => {
+  const END = '2060-03-01';
+  let seed = count;
+  const random = (below) => (seed = (seed * 48271) % 2147483647) % below;
+  const deathDates = ['2027-01-31', '2024-02-29', '2025-01-30', '1945-08-06', '2024-02-29'];
+  for (let n = 0; n < count; n++) {
+    const deathDate = deathDates[n] ?? addDays('2027-02-28', -random(9000));
+    const deceasedId = await register(deathDate);
+    const fieldsOf = ({ date }) => ({ deceasedId, date, title: 'Service', leadDays: random(31) });
+    await editor.save(...standardServices(deathDate).map((rite) => ({ kind: 'services', id: newId(), fields: fieldsOf(rite) })));
+  }
+  const { deceased: people, services } = store.state.getState().records;
+  const expected = slowReminders({ people, services, settings, now: localClock(new Date()) }, END);
+
+  let keeper = launch();
+  for (let today = '2027-03-01'; today <= END; ) {
+    if (random(2)) keeper = launch();
+    await keeper.rebuild();
+    const { coveredThrough, held, failed } = keeper.status.getState();
+    expect([failed, held.length]).toEqual([false, 60]);
+    // On the last covered day, as the next reminder falls due, or on any day between.
+    const days = [coveredThrough, coveredThrough, ...[0, random(40)].map((n) => localClock(new Date(held[n].at)).date)];
+    const next = days[random(4)];
+    today = next > today ? next : addDays(today, 1);
+    setClock(today, ['00:00', '07:59', '08:00', '08:01', '23:59'][random(5)]);
+    await deliverDue();
+  }
+
+  const shown = system.shown.map(({ id, at }) => ({ deceasedId: id.slice(11), ...localClock(new Date(at)) }));
+  const lines = (reminders) => reminders.map(({ date, time, deceasedId }) => `${date} ${time} ${deceasedId}`).sort();
+  expect(expected.length).toBeGreaterThanOrEqual(count * 33 * 12);
+  expect(lines(shown.filter(({ date }) => date <= END))).toEqual(lines(expected));
+});
