@@ -1,26 +1,36 @@
 import { LANGUAGES } from '@memorial/core';
-import * as words from '../../apps/mobile/constants/text';
 import { aPerson } from '../../testing/records';
 import { audit, button, expect, field, launchApp, test, text } from '../support/test';
 
 const records = { deceased: [aPerson({ name: '山田 太郎', deathDate: '2024-01-31' })] };
 
+const WORDS = {
+  en: {
+    settings: 'Settings',
+    check: /Reminder check/,
+    off: 'Off',
+    mend: 'Open Settings',
+    allSet: 'Your reminders are set',
+  },
+  ja: { settings: '設定', check: /通知の確認/, off: 'オフ', mend: '設定を開く', allSet: '通知は予約されています' },
+};
+
 for (const language of LANGUAGES) {
-  const { check } = words.reminders[language];
+  const words = WORDS[language];
 
   test(`Settings and Reminder check hold at 320 wide with large text (${language})`, async ({ newPhone }) => {
     const page = await newPhone({ language, largeText: true, width: 320, records, permissions: [] });
-    await button(page, words.common[language].settings).click();
+    await button(page, words.settings).click();
     await expect(page.getByRole('switch')).toHaveCount(3);
     await audit(page);
 
-    await button(page, new RegExp(check.title)).click();
-    await expect(text(page, check.off)).toBeVisible();
+    await button(page, words.check).click();
+    await expect(text(page, words.off)).toBeVisible();
     await audit(page);
 
     await page.context().grantPermissions(['notifications']);
-    await button(page, words.common[language].openSettings).click();
-    await expect(text(page, check.allSet)).toBeVisible();
+    await button(page, words.mend).click();
+    await expect(text(page, words.allSet)).toBeVisible();
     await audit(page);
   });
 }

@@ -21,7 +21,8 @@ const reportFault = jest.fn();
 let settings;
 
 const setClock = (date, time) => jest.setSystemTime(localInstant({ date, time }));
-const launch = () => createReminderKeeper({ scheduler, store, settings: () => settings, channelName: () => 'Days', reportFault });
+const launch = () =>
+  createReminderKeeper({ scheduler, store, settings: () => settings, channelName: () => 'Days', reportFault });
 const shownAt = () => system.shown.map(({ at }) => Object.values(localClock(new Date(at))).join(' '));
 const never = () => new Promise(() => undefined);
 
@@ -177,13 +178,15 @@ it.each([1, 5, 20])('misses and doubles no day in 33 years for %i people', async
     const deathDate = deathDates[n] ?? addDays('2027-02-28', -random(9000));
     const deceasedId = await register(deathDate);
     const fieldsOf = ({ date }) => ({ deceasedId, date, title: 'Service', leadDays: random(31) });
-    await editor.save(...standardServices(deathDate).map((rite) => ({ kind: 'services', id: newId(), fields: fieldsOf(rite) })));
+    await editor.save(
+      ...standardServices(deathDate).map((rite) => ({ kind: 'services', id: newId(), fields: fieldsOf(rite) })),
+    );
   }
   const { deceased: people, services } = store.state.getState().records;
   const expected = slowReminders({ people, services, settings, now: localClock(new Date()) }, END);
 
   let keeper = launch();
-  for (let today = '2027-03-01'; today <= END; ) {
+  for (let today = '2027-03-01'; today <= END;) {
     if (random(2)) keeper = launch();
     await keeper.rebuild();
     const { coveredThrough, held, failed } = keeper.status.getState();

@@ -38,11 +38,13 @@ const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 const returnToApp = () =>
   act(async () => {
-    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) if (event === 'change') listener('active');
+    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      if (event === 'change') listener('active');
   });
 
 function expectOpened(androidPage) {
-  if (onAndroid) expect(startActivityAsync).toHaveBeenLastCalledWith(`android.settings.${androidPage}`, expect.anything());
+  if (onAndroid)
+    expect(startActivityAsync).toHaveBeenLastCalledWith(`android.settings.${androidPage}`, expect.anything());
   else expect(openSettings).toHaveBeenCalledTimes(1);
 }
 
@@ -66,7 +68,9 @@ describe('a reminder', () => {
     await deliverDue({ appIsOpen: true });
     await pass(60_000);
     await deliverDue({ appIsOpen: true });
-    expect(system.shown).toMatchObject([{ title: 'Taro Yamada', body: 'Spring service is in 7 days: Sun 14 Mar 2027.' }]);
+    expect(system.shown).toMatchObject([
+      { title: 'Taro Yamada', body: 'Spring service is in 7 days: Sun 14 Mar 2027.' },
+    ]);
     expect(system.pending.size).toBe(60);
 
     await act(async () => tapNotification(system.shown[0]));
@@ -78,7 +82,9 @@ describe('a reminder', () => {
     await backgroundTask({});
     tapNotification(pendingInOrder()[0]);
     render(<Root />);
-    await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'DeceasedDetail', params: { deceasedId } }));
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'DeceasedDetail', params: { deceasedId } }),
+    );
 
     screen.unmount();
     await launchApp();
@@ -183,7 +189,10 @@ describe('Settings', () => {
 
   it('rewrites the reminders and their channel in a new language', async () => {
     await tap('日本語', 'radio');
-    expect(pendingInOrder()[0]).toMatchObject({ title: 'Taro Yamada 様', body: '本日、令和9年3月31日（水）は月命日です。' });
+    expect(pendingInOrder()[0]).toMatchObject({
+      title: 'Taro Yamada 様',
+      body: '本日、令和9年3月31日（水）は月命日です。',
+    });
     expect(system.channels.get('reminders')?.name).toBe(onAndroid ? '命日と法要' : undefined);
   });
 });
@@ -197,7 +206,13 @@ describe('Reminder check', () => {
 
   it('tells what the system holds, and sends a test that a rebuild leaves alone', async () => {
     await openCheck();
-    for (const words of ['Your reminders are set', '60 reminders', /Wed 31 Mar 2027, 08:00/, '30 Mar 2032', '7 Mar, 07:00']) {
+    for (const words of [
+      'Your reminders are set',
+      '60 reminders',
+      /Wed 31 Mar 2027, 08:00/,
+      '30 Mar 2032',
+      '7 Mar, 07:00',
+    ]) {
       expect(screen.getByText(words)).toBeOnTheScreen();
     }
     await tap('Send a test reminder');
@@ -227,7 +242,9 @@ describe('Reminder check', () => {
 
       scheduleNotificationAsync.mockClear();
       await tap('Open Alarms and reminders');
-      expect(startActivityAsync).toHaveBeenLastCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', { data: 'package:jp.example.app' });
+      expect(startActivityAsync).toHaveBeenLastCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+        data: 'package:jp.example.app',
+      });
       expect(scheduleNotificationAsync).toHaveBeenCalledTimes(60);
       await tap('Open App info');
       expectOpened('APPLICATION_DETAILS_SETTINGS');

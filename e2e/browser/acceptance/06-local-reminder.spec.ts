@@ -1,7 +1,9 @@
 import { aPerson } from '../../../testing/records';
 import { button, expect, field, test, text } from '../../support/test';
 
-test('check 6: a reminder appears at the reminder time, lead days before a service, with no account or network', async ({ newPhone }) => {
+test('check 6: a reminder appears at the reminder time, lead days before a service, with no account or network', async ({
+  newPhone,
+}) => {
   const page = await newPhone({
     now: '2027-03-07T07:00:00+09:00',
     records: { deceased: [aPerson({ name: 'Taro Yamada', deathDate: '2024-01-31' })] },

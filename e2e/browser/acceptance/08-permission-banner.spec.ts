@@ -1,7 +1,9 @@
 import { aPerson } from '../../../testing/records';
 import { audit, button, expect, test, text } from '../../support/test';
 
-test('check 8: with notifications denied, Home shows the permission banner and the timeline still works', async ({ newPhone }) => {
+test('check 8: with notifications denied, Home shows the permission banner and the timeline still works', async ({
+  newPhone,
+}) => {
   const page = await newPhone({
     permissions: [],
     now: '2027-03-07T12:00:00+09:00',

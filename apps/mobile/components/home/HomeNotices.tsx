@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ReminderBanner } from '@/components/item/ReminderBanner';
 import { MailTroubleNotice } from '@/components/mail/MailTroubleNotice';
 import { SetAsideNotice } from './SetAsideNotice';
 
@@ -6,6 +7,7 @@ import { SetAsideNotice } from './SetAsideNotice';
 export function HomeNotices(): ReactElement {
   return (
     <>
+      <ReminderBanner />
       <MailTroubleNotice />
       <SetAsideNotice />
     </>

@@ -61,6 +61,16 @@ export const reminders = defineText(
       everything: 'Every planned day',
       coveredNote: 'The phone holds the nearest 60. Open the app before that date and it sets the next ones.',
       rebuilt: 'Last updated',
+      server: {
+        title: 'Backup and e-mails',
+        signedOut:
+          'You are not signed in, so this phone backs nothing up and sends no e-mail to relatives. Reminders work all the same.',
+        join: 'Join or sign in',
+        mailFine: 'No e-mail is in trouble.',
+        mailUnknown: 'The e-mails can be checked once this phone reaches the server.',
+        mailOnHold: 'No e-mail goes out while your membership is suspended. Please contact the funeral company.',
+        mailTroubled: 'Some e-mails need your attention. They are listed at the top of this screen.',
+      },
     },
     test: {
       send: 'Send a test reminder',
@@ -133,6 +143,16 @@ export const reminders = defineText(
       everything: 'すべて予約済み',
       coveredNote: '端末に予約できるのは近い順に60件です。最終日までにアプリを開くと、その先の分が予約されます。',
       rebuilt: '最終更新',
+      server: {
+        title: 'バックアップとメール',
+        signedOut:
+          'ログインしていないため、この端末からのバックアップとご親族への案内メールは行われません。通知は変わらず届きます。',
+        join: '会員登録・ログイン',
+        mailFine: '問題のある案内メールはありません。',
+        mailUnknown: '案内メールの状況は、サーバーにつながると確認できます。',
+        mailOnHold: '会員資格の停止中は、案内メールが送られません。葬儀社にお問い合わせください。',
+        mailTroubled: '確認が必要な案内メールがあります。この画面の上部をご覧ください。',
+      },
     },
     test: {
       send: 'テスト通知を送る',

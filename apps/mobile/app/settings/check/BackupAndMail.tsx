@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackupState } from '@/components/account/BackupState';
+import { PillButton } from '@/components/button/PillButton';
+import { Rule } from '@/components/layout/Panel';
+import { Section } from '@/components/layout/Section';
+import { Words } from '@/components/text/Words';
+import { useMailOverview, useMailTrouble } from '@/hooks/useMail';
+import { useProfile } from '@/hooks/useProfile';
+
+export function BackupAndMail(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const overview = useMailOverview();
+  const troubled = useMailTrouble().length > 0;
+
+  if (!profile) {
+    return (
+      <Section title={t('reminders.check.server.title')}>
+        <Words>{t('reminders.check.server.signedOut')}</Words>
+        <PillButton
+          look="outline"
+          label={t('reminders.check.server.join')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Club' }, { pop: true })}
+        />
+      </Section>
+    );
+  }
+  const known = overview ? 'mailFine' : 'mailUnknown';
+  const mail = profile.member.status === 'suspended' ? 'mailOnHold' : troubled ? 'mailTroubled' : known;
+  const tones = { mailFine: 'good', mailUnknown: 'secondary', mailOnHold: 'error', mailTroubled: 'error' } as const;
+  return (
+    <Section title={t('reminders.check.server.title')}>
+      <BackupState />
+      <Rule />
+      <Words tone={tones[mail]}>{t(`reminders.check.server.${mail}`)}</Words>
+    </Section>
+  );
+}
