@@ -1,3 +1,4 @@
+import fastq from 'fastq';
 import sharp from 'sharp';
 import { ApiError } from '../http/errors';
 
@@ -11,8 +12,7 @@ sharp.cache(false);
 
 const notAnImage = (): ApiError => new ApiError('not_an_image', 'This file is not a readable JPEG, PNG or WebP photo.');
 
-/** An upright JPEG without metadata, so that no GPS position is kept. */
-export async function reencodePhoto(upload: Buffer): Promise<Buffer> {
+async function reencode(upload: Buffer): Promise<Buffer> {
   if (!SIGNATURE.test(upload.toString('hex', 0, 12))) throw notAnImage();
   // Cameras write files with small faults, which only warn.
   return sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: MOST_MEGAPIXELS * 1e6 })
@@ -25,3 +25,9 @@ export async function reencodePhoto(upload: Buffer): Promise<Buffer> {
       throw new ApiError('too_large', `A photo may have at most ${MOST_MEGAPIXELS} megapixels.`);
     });
 }
+
+// One at a time bounds the memory, and leaves Node's few threads free for checking passwords.
+const queue = fastq.promise(reencode, 1);
+
+/** An upright JPEG without metadata, so that no GPS position is kept. */
+export const reencodePhoto = (upload: Buffer): Promise<Buffer> => queue.push(upload);
