@@ -3,7 +3,7 @@ import { errorBodySchema } from '@memorial/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aPicture, photoForm } from '../../../testing/photos';
-import { asCall, exampleRequest } from './support/example-request';
+import { asCall, exampleRecords, exampleRequest } from './support/example-request';
 import { operationsOf, rowsOf } from './support/route-table';
 import { serverForFile } from './support/shared-server';
 
@@ -48,6 +48,7 @@ test.for(operations.filter(({ parameters, bodySchema }) => bodySchema || paramet
   async (operation) => {
     const id = randomUUID();
     let member = await server.join();
+    await member.push(exampleRecords(id));
     await fc.assert(
       fc.asyncProperty(fc.array(fc.tuple(fc.nat(), awkward), { minLength: 1, maxLength: 2 }), async (faults) => {
         await server.sql('delete from throttles');

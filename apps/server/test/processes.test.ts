@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, japanClock } from '@memorial/core';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { callerOf, joinClub, signIn } from '../../../testing/api';
 import { aPicture, photoForm } from '../../../testing/photos';
 import { queryOnce, startPostgres } from '../../../testing/postgres';
-import { aPerson } from '../../../testing/records';
+import { anAddress, aPerson, aService } from '../../../testing/records';
 import { spawnServer } from '../../../testing/server-process';
 import { startSmtpSink } from '../../../testing/smtp';
 
@@ -29,7 +31,7 @@ const PATIENT = { timeout: 45_000 };
 const sql = (text, values?) => queryOnce(cluster.url, text, values);
 const health = async ({ url }) => (await callerOf(url)('GET', '/health')).status;
 
-test('a member who joins through one API process is restored through the other', async () => {
+test('check 12: a member who joins through one API process is restored through the other', async () => {
   const member = await joinClub(first.url);
   const { url } = (await member.call('POST', '/media', photoForm(await aPicture().png().toBuffer()))).body;
   const person = aPerson({ photoUrl: url });
@@ -39,6 +41,42 @@ test('a member who joins through one API process is restored through the other',
   expect(newPhone.member).toEqual(member.member);
   expect((await newPhone.pull()).records.deceased).toMatchObject([person]);
   expect((await newPhone.call('GET', url)).status).toBe(200);
+});
+
+test('check 5: a QR code that is saved through both at once is spent once', async () => {
+  const [{ code }] = await sql(`select staff.issue_qr(name => '山田 太郎', death_date => '2024-01-31') as code`);
+  const answers = await Promise.all(
+    [first, second].map(({ url }) => callerOf(url)('POST', '/qr/redeem', { code, deceasedId: randomUUID() })),
+  );
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test('check 6: each relative gets one service e-mail, and emailSentAt is set', async () => {
+  const member = await joinClub(first.url);
+  const person = aPerson();
+  const notifyEmails = Array.from({ length: 10 }, () => anAddress(person.id));
+  const service = aService(person.id, { date: addDays(japanClock(new Date()).date, 7), leadDays: 7 });
+  await member.push({ deceased: [person], services: [service], notifyEmails });
+  // The reminder time comes.
+  await sql('update mail_deliveries set at = now()');
+
+  const otherPhone = await signIn(second.url, member);
+  await expect.poll(async () => (await otherPhone.pull()).records.services[0].emailSentAt, PATIENT).toBeTruthy();
+  const [{ now }] = await sql('select now()');
+  await expect
+    .poll(() => sql('select 1 from mail_runs where started_at > $1 and finished_at is not null', [now]), PATIENT)
+    .not.toEqual([]);
+  expect(notifyEmails.map(({ address }) => inbox.to(address).length)).toEqual(Array(10).fill(1));
+});
+
+test('checks 9 and 10: both serve a new announcement and yesterday’s coupon', async () => {
+  await sql(
+    `select staff.publish_announcement('News', 'Text'), staff.publish_coupon('Shop', 'Offer', 'A1', staff.today() - 1)`,
+  );
+  for (const call of [callerOf(first.url), callerOf(second.url)]) {
+    expect((await call('GET', '/announcements')).body.items).toMatchObject([{ title: 'News' }]);
+    expect((await call('GET', '/coupons')).body.items).toMatchObject([{ code: 'A1' }]);
+  }
 });
 
 test('two workers send each account mail once, with links to the public address', async () => {

@@ -13,7 +13,7 @@ import { accounts, members, sessions } from './tables';
 
 const wrongCredentials = (): ApiError => new ApiError('wrong_credentials', 'The e-mail address or password is wrong.');
 
-export const signInRoutes: Routes = (app, { db, boss }) => {
+export const signInRoutes: Routes = (app, { db, boss, log }) => {
   app.post(
     '/auth/register',
     { config: { access: 'public' }, schema: { body: registerBodySchema, response: { 201: sessionAnswerSchema } } },
@@ -34,7 +34,10 @@ export const signInRoutes: Routes = (app, { db, boss }) => {
         await tx.insert(members).values({ accountId: account.id, fullName, reading, phone, birthDate });
         return answerSignIn(tx, account.id, body.phoneName);
       });
-      await boss.send(confirmationMailJob.name, { accountId: answer.account.id });
+      // The account stands by now, and the link can be asked for again.
+      await boss
+        .send(confirmationMailJob.name, { accountId: answer.account.id })
+        .catch((err: unknown) => log.error({ err }, 'confirmation mail not queued'));
       return reply.code(201).send(answer);
     },
   );

@@ -11,6 +11,16 @@ export interface ExampleRequest {
 
 const jpeg = await aPicture().jpeg().toBuffer();
 
+/** One record of each kind, all with this id. */
+export const exampleRecords = (id: string) => ({
+  settings: [someSettings()],
+  deceased: [aPerson({ id, photoUrl: `/media/${id}`, notes: 'Notes' })],
+  services: [aService(id, { id, time: '10:00', venue: 'Venue' })],
+  notifyEmails: [anAddress(id, { id })],
+  treeMembers: [aTreeMember({ id, deceasedId: id })],
+  treeLinks: [aTreeLink(id, id, { id })],
+});
+
 /** Values for the fields whose rules a JSON schema cannot state. */
 function knownValues(id: string, password: string): Record<string, unknown> {
   return {
@@ -23,14 +33,7 @@ function knownValues(id: string, password: string): Record<string, unknown> {
     osVersion: '18',
     frames: ['main:1:1'],
     deathDate: '2024-01-31',
-    records: {
-      settings: [someSettings()],
-      deceased: [aPerson({ id, photoUrl: `/media/${id}`, notes: 'Notes' })],
-      services: [aService(id, { id, time: '10:00', venue: 'Venue' })],
-      notifyEmails: [anAddress(id, { id })],
-      treeMembers: [aTreeMember({ id, deceasedId: id })],
-      treeLinks: [aTreeLink(id, id, { id })],
-    },
+    records: exampleRecords(id),
   };
 }
 

@@ -1,0 +1,55 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { afterAll, describe, expect, test } from 'vitest';
+import { callerOf, signIn } from '../../../testing/api';
+import { createDatabase, postgresProgram } from '../../../testing/postgres';
+import { startSmtpSink } from '../../../testing/smtp';
+import { runMail } from '../src/mail/run';
+import { serverForFile } from './support/shared-server';
+
+const COLUMNS = `select table_schema, table_name, column_name, data_type, is_nullable from information_schema.columns
+                 where table_schema in ('public', 'staff') order by 1, 2, 3`;
+
+const samples = Object.entries(import.meta.glob('./samples/*.json', { eager: true, import: 'default' }));
+const fresh = await serverForFile();
+
+describe.for(samples)('the database of %s', async ([path, facts]) => {
+  const DATABASE_URL = await createDatabase();
+  const dump = fileURLToPath(new URL(path.replace(/json$/, 'sql'), import.meta.url));
+  await promisify(execFile)(postgresProgram('psql'), [
+    '--no-psqlrc',
+    '--set=ON_ERROR_STOP=1',
+    `--file=${dump}`,
+    DATABASE_URL,
+  ]);
+  const inbox = await startSmtpSink();
+  afterAll(() => inbox.close());
+  const server = await serverForFile({ DATABASE_URL, SMTP_URL: inbox.url });
+
+  test('is migrated to the same tables as a new one', async () => {
+    expect(await server.sql(COLUMNS)).toEqual(await fresh.sql(COLUMNS));
+  });
+
+  test('restores the member card, the records and the photo', async () => {
+    const phone = await signIn(server.url, facts);
+    expect(phone.member).toMatchObject(facts.member);
+    expect((await phone.pull()).records).toMatchObject(facts.records);
+    expect((await phone.call('GET', facts.photoUrl)).headers.get('content-type')).toBe('image/jpeg');
+  });
+
+  test('honours the token, the cursor and the QR code that it gave out', async () => {
+    const call = callerOf(server.url, facts.token);
+    expect((await call('GET', `/sync?since=${facts.cursor}`)).body.reset).toBe(false);
+    expect((await call('POST', '/qr/redeem', { code: facts.qrCode, preview: true })).status).toBe(200);
+  });
+
+  test('mails what was waiting, and nothing twice', async () => {
+    await runMail(server.context, { at: new Date('2056-01-26T00:00:00Z') });
+    expect(inbox.messages).toEqual([]);
+    await runMail(server.context, { at: new Date('2073-01-25T00:00:00Z') });
+    expect(inbox.messages).toMatchObject([
+      { recipient: 'relative@example.com', subject: expect.stringContaining('五十回忌') },
+    ]);
+  });
+});
