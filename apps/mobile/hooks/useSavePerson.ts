@@ -51,10 +51,14 @@ export function useSavePerson({ id, original, beforeStore }: Target): (details: 
     });
   }
 
-  /** Nothing when the user goes back to the form. */
-  async function agreedMoves(after: string): Promise<Edit[] | undefined> {
+  function movesFor(after: string): ReturnType<typeof servicesToMove> {
     const own = store.state.getState().records.services.filter(({ deceasedId }) => deceasedId === id);
-    const moves = original ? servicesToMove(own, { before: original.deathDate, after }) : [];
+    return original ? servicesToMove(own, { before: original.deathDate, after }) : [];
+  }
+
+  /** Nothing when the user goes back to the form. */
+  async function agreedMoves(deathDate: string): Promise<Edit[] | undefined> {
+    const moves = movesFor(deathDate);
     if (!moves.length) return [];
     const lines = moves.map(({ service, date }) =>
       t('deceased.move.line', {
@@ -72,10 +76,9 @@ export function useSavePerson({ id, original, beforeStore }: Target): (details: 
       ],
       cancel,
     });
-    if (!answer) return undefined;
-    return answer === 'keep'
-      ? []
-      : moves.map(({ service, date }) => ({ kind: 'services', id: service.id, fields: { date } }));
+    if (answer !== 'move') return answer && [];
+    // Worked out again, since a sync may have changed the services while the question was open.
+    return movesFor(deathDate).map(({ service, date }) => ({ kind: 'services', id: service.id, fields: { date } }));
   }
 
   return async (details) => {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calendarFile, comingDayEntries, eventKey, SHARED_CALENDAR_YEARS, upcomingEvents } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
+import { ShowMore } from '@/components/button/ShowMore';
 import { EventRow } from '@/components/item/DayRow';
 import { RuledList } from '@/components/layout/RuledList';
 import { Section } from '@/components/layout/Section';
@@ -34,7 +35,7 @@ export function ComingDays({ person, services, today }: PersonProps): ReactEleme
           <EventRow key={eventKey(event)} event={event} today={today} />
         ))}
       </RuledList>
-      <PillButton look="link" icon="down" label={t('timeline.more')} onPress={() => setCount(count + STEP)} />
+      <ShowMore label={t('timeline.more')} onPress={() => setCount(count + STEP)} />
       <PillButton look="outline" label={t('timeline.share')} busy={sharing} onPress={share} />
       <Words type="small" tone="secondary" center>
         {t('timeline.shareNote', { years: SHARED_CALENDAR_YEARS })}

@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 import { deceasedFormSchema, deceasedFormText, LIMITS, type DeceasedDetails } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
 import { DateField } from '@/components/input/DateField';
@@ -42,7 +43,7 @@ export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props)
 
   // A death entered in Japan can still be "tomorrow" where the phone is now.
   const latest = original && original.deathDate > today ? original.deathDate : today;
-  const { control, formState, getFieldState, handleSubmit, trigger } = useForm({
+  const { control, formState, getFieldState, handleSubmit, setFocus, trigger } = useForm({
     resolver: zodResolver(deceasedFormSchema(latest, language)),
     defaultValues: deceasedFormText(original ?? initial, language),
     mode: 'onTouched',
@@ -65,6 +66,12 @@ export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props)
     }),
   );
 
+  const thenTo = (next: keyof DeceasedDetails): TextInputProps => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(next),
+  });
+
   return (
     <>
       {original && !current && <Notice message={t('deceased.form.deletedMeanwhile')} />}
@@ -72,11 +79,35 @@ export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props)
         <Notice trouble message={t('deceased.form.full', { limit: LIMITS.people })} />
       )}
       <PhotoField control={control} name="photoUrl" />
-      <TextField control={control} name="name" label={t('deceased.form.name')} {...NAME_INPUT} />
-      <TextField control={control} name="reading" label={t('deceased.form.reading')} {...NAME_INPUT} />
-      <DateField control={control} name="deathDate" label={t('deceased.form.deathDate')} notFuture />
-      <DateField control={control} name="birthDate" label={t('deceased.birthday')} notFuture />
-      <TextField control={control} name="posthumousName" label={t('deceased.posthumousName')} {...NAME_INPUT} />
+      <TextField control={control} name="name" label={t('deceased.form.name')} {...NAME_INPUT} {...thenTo('reading')} />
+      <TextField
+        control={control}
+        name="reading"
+        label={t('deceased.form.reading')}
+        {...NAME_INPUT}
+        {...thenTo('deathDate')}
+      />
+      <DateField
+        control={control}
+        name="deathDate"
+        label={t('deceased.form.deathDate')}
+        notFuture
+        {...thenTo('birthDate')}
+      />
+      <DateField
+        control={control}
+        name="birthDate"
+        label={t('deceased.birthday')}
+        notFuture
+        {...thenTo('posthumousName')}
+      />
+      <TextField
+        control={control}
+        name="posthumousName"
+        label={t('deceased.posthumousName')}
+        {...NAME_INPUT}
+        {...thenTo('notes')}
+      />
       <TextField
         control={control}
         name="notes"

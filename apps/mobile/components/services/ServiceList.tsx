@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitServices } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
+import { ShowMore } from '@/components/button/ShowMore';
 import type { PersonProps } from '@/components/deceased/person-props';
 import { RuledList } from '@/components/layout/RuledList';
 import { Section } from '@/components/layout/Section';
@@ -28,9 +29,7 @@ export function ServiceList({ person, services, today }: PersonProps): ReactElem
         ))}
       </RuledList>
       {services.length > count && (
-        <PillButton
-          look="link"
-          icon="down"
+        <ShowMore
           label={t('services.more', { count: services.length - count })}
           onPress={() => setCount(count + STEP)}
         />

@@ -8,7 +8,7 @@ import {
   type CalendarDate,
   type ServiceKey,
 } from '@memorial/core';
-import { PillButton } from '@/components/button/PillButton';
+import { ShowMore } from '@/components/button/ShowMore';
 import { ChoicePills } from '@/components/input/ChoicePills';
 import { tw } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useSettings';
@@ -44,12 +44,9 @@ export function StandardTitles({ deathDate, value, startOpen, onChoose }: Props)
       {shown === 'all' ? (
         group(t('services.form.more'), furtherServices)
       ) : (
-        <PillButton
-          look="link"
-          icon="down"
+        <ShowMore
           label={t(shown === 'none' ? 'services.form.showStandard' : 'services.form.more')}
           onPress={() => setShown(shown === 'none' ? 'usual' : 'all')}
-          style={tw`self-start`}
         />
       )}
     </View>

@@ -9,6 +9,7 @@ import {
   type StandardService,
 } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
+import { ShowMore } from '@/components/button/ShowMore';
 import type { PersonProps } from '@/components/deceased/person-props';
 import { Icon } from '@/components/icons/Icon';
 import { DayRow } from '@/components/item/DayRow';
@@ -93,7 +94,7 @@ export function SuggestedServices({ person, services, today }: PersonProps): Rea
       {note(t(ahead.length ? 'services.suggested.intro' : 'services.suggested.nonePending'))}
       <RuledList>{(showLater ? ahead : ahead.slice(0, AT_FIRST)).map(row)}</RuledList>
       {!showLater && ahead.length > AT_FIRST ? (
-        <PillButton look="link" icon="down" label={t('services.suggested.later')} onPress={() => setShowLater(true)} />
+        <ShowMore label={t('services.suggested.later')} onPress={() => setShowLater(true)} />
       ) : (
         addable.length > 1 && (
           <PillButton label={t('services.suggested.addAll', { count: addable.length })} onPress={() => add(addable)} />
@@ -106,7 +107,7 @@ export function SuggestedServices({ person, services, today }: PersonProps): Rea
             <RuledList>{past.map(row)}</RuledList>
           </>
         ) : (
-          <PillButton look="link" icon="down" label={t('services.suggested.past')} onPress={() => setShowPast(true)} />
+          <ShowMore label={t('services.suggested.past')} onPress={() => setShowPast(true)} />
         ))}
     </Section>
   );

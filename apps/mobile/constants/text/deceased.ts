@@ -69,7 +69,7 @@ export const deceased = defineText(
     },
     twin: {
       title: '登録済みの方かもしれません',
-      message: '{{name}} 様（{{date}} 没）はすでに登録されています。重ねて登録すると、通知が2回届きます。',
+      message: '{{name}} 様（{{date}}没）はすでに登録されています。重ねて登録すると、通知が2回届きます。',
       confirm: 'このまま登録する',
     },
     move: {

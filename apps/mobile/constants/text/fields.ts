@@ -16,7 +16,7 @@ export const fields = defineText(
     },
   },
   {
-    dateExample: '例：令和6年1月31日、2024/1/31',
+    dateExample: '例：2024/1/31、令和6.1.31',
     timeExample: '例：10:30、午後2時',
     pick: { date: 'カレンダーから選ぶ', time: '時計から選ぶ', done: '決定' },
     photo: {

@@ -21,7 +21,7 @@ export const home = defineText(
   },
   {
     heading: '大切な方',
-    died: '{{date}} 没',
+    died: '{{date}}没',
     addTitle: '故人を登録',
     manual: '手入力で登録',
     scan: 'QRコードで登録',

@@ -5,6 +5,7 @@ export const timeline = defineText(
     today: 'Today',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
+    yearsLeft: 'In {{years}} years',
     coming: 'Coming days',
     more: 'Show more',
     share: 'Share as a calendar file',
@@ -19,6 +20,7 @@ export const timeline = defineText(
   {
     today: '本日',
     daysLeft_other: 'あと{{count}}日',
+    yearsLeft: '約{{years}}年後',
     coming: 'これからの日',
     more: 'さらに表示',
     share: 'カレンダー用に共有',

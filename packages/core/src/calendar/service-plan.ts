@@ -1,7 +1,13 @@
 import { LANGUAGES, type Language } from '../language';
 import type { MemorialService } from '../records/schemas';
-import type { CalendarDate } from './dates';
-import { SERVICE_KEYS, standardServiceDate, standardServiceTitle, type ServiceKey } from './standard-services';
+import { addDays, type CalendarDate } from './dates';
+import {
+  SERVICE_KEYS,
+  standardServiceDate,
+  standardServices,
+  standardServiceTitle,
+  type ServiceKey,
+} from './standard-services';
 import { eventKey } from './timeline';
 
 type Services = readonly MemorialService[];
@@ -15,6 +21,15 @@ export function standardKeyOfTitle(title: string, language: Language): ServiceKe
 export const hasStandardService = (services: Services, key: ServiceKey): boolean =>
   services.some(({ standardKey, title }) =>
     standardKey ? standardKey === key : LANGUAGES.some((language) => standardServiceTitle(key, language) === title),
+  );
+
+// Temples and halls are booked two or three months ahead.
+const BOOKING_DAYS = 90;
+
+/** Whether a standard service is near that the person does not have, and so would pass with no reminder. */
+export const hasSuggestionSoon = (deathDate: CalendarDate, services: Services, today: CalendarDate): boolean =>
+  standardServices(deathDate).some(
+    ({ key, date }) => date >= today && date <= addDays(today, BOOKING_DAYS) && !hasStandardService(services, key),
   );
 
 /** The planned standard services that still sit on their suggested day, each with its day after the correction. */

@@ -38,7 +38,7 @@ export function deceasedFormSchema(
     .refine(bornBeforeDeath, {
       path: ['birthDate'],
       message: wording.order,
-      // As soon as both dates can be read, whatever is wrong in the other fields.
+      // As soon as both dates can be read, even if the name is still missing.
       when: ({ issues }) => !issues.some(({ path }) => DATES.includes(path?.[0])),
     });
 }
