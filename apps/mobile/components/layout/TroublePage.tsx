@@ -10,7 +10,7 @@ export function TroublePage(props: { title: string; message: string; children: R
     <View role="main" style={tw`flex-1`}>
       <Backdrop />
       <ScrollView contentContainerStyle={tw`w-full max-w-[600px] grow justify-center self-center px-3.5 py-16`}>
-        <EmptyState icon="alert" {...props} />
+        <EmptyState icon="alert" headsPage {...props} />
       </ScrollView>
     </View>
   );

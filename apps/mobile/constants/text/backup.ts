@@ -18,7 +18,7 @@ export const backup = defineText(
     restoreFailed:
       'The restore could not be finished. Nothing was lost. Check that the phone has free space, then restore again.',
     ask: 'Restore the copy of {{date}}?',
-    comes: 'Added or brought up to date:',
+    comes: 'To be restored:',
     counts: {
       deceased: 'People: {{count}}',
       services: 'Memorial services: {{count}}',
@@ -26,7 +26,7 @@ export const backup = defineText(
       treeMembers: 'Family tree members: {{count}}',
       treeLinks: 'Family tree links: {{count}}',
       photos: 'Photos: {{count}}',
-      settings: 'Reminder and language settings',
+      settings: 'Your settings',
     },
     deletedSince: 'Deleted after the copy was made:',
     andMore: 'and {{count}} more',

@@ -67,7 +67,7 @@ export const yourData = defineText(
         },
         qr: {
           what: 'QR codes that you have used',
-          why: 'So that a code works only once. The record behind a code is the company’s own, and stays with it.',
+          why: 'So that a code works only once. It stays used when your account is deleted.',
         },
       },
       deletion:
@@ -104,7 +104,7 @@ export const yourData = defineText(
       done: '端末をログアウトしました',
     },
     held: {
-      title: '保存する内容と目的',
+      title: '保存する情報',
       onPhone: 'この端末に保存するもの',
       onServer: '運営会社が保存するもの',
       phone: {
@@ -141,7 +141,7 @@ export const yourData = defineText(
         },
         qr: {
           what: '使用したQRコード',
-          why: '同じコードを二度使えないようにするためです。コードに登録された内容は、運営会社の記録として残ります。',
+          why: '同じコードを二度使えないようにするためです。アカウントを削除しても、コードは使用済みのままです。',
         },
       },
       deletion: '設定からアカウントを削除すると、サーバーにあるお客様のデータは消えます。この端末の記録は残ります。',

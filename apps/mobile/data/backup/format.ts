@@ -13,7 +13,7 @@ export const photoFile = (id: string): string => `photos/${id}.jpg`;
 export const MEGABYTE = 1024 * 1024;
 export const BACKUP_LIMITS = {
   fileBytes: 400 * MEGABYTE,
-  /** How much larger than the file its content may be. Only the records shrink in a zip; photos do not. */
+  /** How much larger than the file its content may be, when it has been zipped again. Only the records shrink. */
   growthBytes: 64 * MEGABYTE,
   entries: 5000,
   records: 100_000,

@@ -1,0 +1,127 @@
+import { execFileSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import type { Page } from '@playwright/test';
+import { audit, button, expect, launchApp, test, text } from '../support/test';
+import { aPerson } from '../../testing/records';
+
+const SAMPLE = fileURLToPath(new URL('../client-server/samples/backup-format-1.zip', import.meta.url));
+
+const WORDS = {
+  en: {
+    settings: 'Settings',
+    yourData: /^Your data/,
+    held: 'What is kept, and why',
+    reports: /^See the reports/,
+    restore: 'Restore from a copy',
+    back: 'Back',
+    goOn: 'Go to Home',
+  },
+  ja: {
+    settings: '設定',
+    yourData: /^あなたのデータ/,
+    held: '保存する情報',
+    reports: /^報告の内容を見る/,
+    restore: '控えから戻す',
+    back: '戻る',
+    goOn: 'ホームへ戻る',
+  },
+};
+
+async function openYourData(page: Page, words = WORDS.en) {
+  await button(page, words.settings).click();
+  await button(page, words.yourData).click();
+}
+
+async function restoreFrom(page: Page, file: string, words = WORDS.en) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, words.restore).click()]);
+  await chooser.setFiles(file);
+}
+
+/** Breaks a built-in for the one list that "What is kept, and why" draws with it. */
+const breakHeldData = (page: Page) =>
+  page.evaluate(() => {
+    const { values } = Object;
+    Object.values = (object: object) => {
+      if (Object(object).news?.why) throw new RangeError('山田 太郎');
+      return values(object);
+    };
+  });
+
+test('a crash reaches the staff view, and its stack leads to the source line', async ({ newPhone, server }) => {
+  const page = await newPhone({ records: { deceased: [aPerson()] } });
+  await page.route('**/diagnostics', (route) => route.abort());
+  await openYourData(page);
+  await breakHeldData(page);
+  await button(page, WORDS.en.held).click();
+
+  await expect(text(page, 'This screen could not be shown')).toBeVisible();
+  await button(page, 'Go to Home').click();
+  await expect(text(page, '山田 太郎')).toBeVisible();
+
+  await page.unrouteAll();
+  await launchApp(page);
+  const faults = () => server.sql('select * from staff.faults');
+  await expect
+    .poll(faults)
+    .toMatchObject([
+      {
+        code: 'render-error',
+        error_class: 'RangeError',
+        screens: 'HeldData',
+        app_version: expect.stringMatching(/^\d/),
+      },
+    ]);
+  const [{ last_stack }] = await faults();
+  const lines = execFileSync('npm', ['run', '-s', 'stack', '--', 'dist/maps', last_stack], { encoding: 'utf8' });
+  expect(lines).toMatch(/^apps\/mobile\/app\/your-data\/HeldDataScreen\.tsx:\d+:\d+\n/);
+});
+
+test('a copy saved on one phone restores on another, with no account', async ({ newPhone }) => {
+  const old = await newPhone();
+  await openYourData(old);
+  await restoreFrom(old, SAMPLE);
+  await button(old, 'Restore').click();
+  await expect(text(old, 'Your records have been restored')).toBeVisible();
+  const [copy] = await Promise.all([old.waitForEvent('download'), button(old, 'Save a copy').click()]);
+  expect(copy.suggestedFilename()).toMatch(/^memorial-records-\d{4}-\d\d-\d\d\.zip$/);
+
+  const page = await newPhone();
+  await openYourData(page);
+  await restoreFrom(page, fileURLToPath(import.meta.url));
+  await expect(text(page, /^It is not a copy saved by this app/)).toBeVisible();
+  await button(page, 'Close').click();
+  await restoreFrom(page, await copy.path());
+  await expect(text(page, /People: 1\s+Memorial services: 1[^]*Photos: 1/)).toBeVisible();
+  await button(page, 'Restore').click();
+  await expect(text(page, 'Your records have been restored')).toBeVisible();
+
+  await launchApp(page);
+  await expect(text(page, '𠮷田 花子')).toBeVisible();
+  await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 48);
+});
+
+for (const [language, words] of Object.entries(WORDS)) {
+  test(`Your data holds at 320 wide with large text (${language})`, async ({ newPhone }) => {
+    const page = await newPhone({ language, largeText: true, width: 320 });
+    await openYourData(page, words);
+    await audit(page);
+    await restoreFrom(page, SAMPLE, words);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await audit(page);
+    await page.keyboard.press('Escape');
+
+    await button(page, words.held).click();
+    await audit(page);
+    await button(page, words.back).click();
+    await breakHeldData(page);
+    await button(page, words.held).click();
+    await expect(button(page, words.goOn)).toBeVisible();
+    await audit(page);
+
+    await button(page, words.goOn).click();
+    await openYourData(page, words);
+    await button(page, words.reports).click();
+    await expect(text(page, /code: render-error/)).toBeVisible();
+    await audit(page);
+  });
+}
