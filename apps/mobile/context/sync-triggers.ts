@@ -14,9 +14,15 @@ import { i18n } from './translation';
 export const catchUp = (): Promise<void> =>
   allFinished([account.reportSignOuts(), session.getState().profile && sync.syncAll()]);
 
+async function concludeDeletion(): Promise<boolean> {
+  // If storing fails, the store has reported it and the next launch tries again.
+  const deleted = await account.concludeDeletion().catch(() => false);
+  if (deleted) showSuccess(i18n.t('account.deletion.done'));
+  return deleted;
+}
+
 async function explainLapse(): Promise<void> {
-  if (await account.concludeDeletion()) showSuccess(i18n.t('account.deletion.done'));
-  else if (navigationRef.isReady()) navigationRef.navigate('SignIn');
+  if (!(await concludeDeletion()) && navigationRef.isReady()) navigationRef.navigate('SignIn');
 }
 
 export function startSync(): () => void {
@@ -37,5 +43,7 @@ export function startSync(): () => void {
     }),
   ];
   refresh();
+  // The sign-in may have lapsed in the background task, or just before the app was closed.
+  if (store.readLocal(SIGN_IN_LAPSED)) void concludeDeletion();
   return () => stops.forEach((stop) => stop());
 }

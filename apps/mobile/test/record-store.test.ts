@@ -6,6 +6,7 @@ import { createRecordEditor } from '@/data/store/record-editor';
 import { createRecordStore } from '@/data/store/record-store';
 import type { KeyValueStorage } from '@/data/store/storage';
 import { secondCopy } from '@/device/second-copy';
+import { mortalStorage } from '../../../testing/storage';
 
 const HANAKO = { name: '山田 花子', deathDate: '2024-01-31' };
 
@@ -16,20 +17,6 @@ async function openPhone(storage: KeyValueStorage = AsyncStorage, second = secon
   const editor = createRecordEditor(store, now);
   const add = async (kind, fields, id = randomUUID()) => editor.save({ kind, id, fields }).then(() => id);
   return { store, editor, add, faults, records: () => store.state.getState().records };
-}
-
-/** Storage that writes one key at a time, as iOS does, and dies after `life.writes` of them. */
-function mortalStorage(life: { writes: number }, rows = new Map<string, string>()): KeyValueStorage {
-  const step = (write: () => unknown) => {
-    if (life.writes-- <= 0) throw new Error('The app died');
-    write();
-  };
-  return {
-    getAllKeys: async () => [...rows.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
-    multiSet: async (pairs) => pairs.forEach(([key, text]) => step(() => rows.set(key, text))),
-    multiRemove: async (keys) => keys.forEach((key) => step(() => rows.delete(key))),
-  };
 }
 
 it('reopens a record unchanged, old kanji and old dates too, and still waiting to sync', async () => {

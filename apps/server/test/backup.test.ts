@@ -1,44 +1,18 @@
-import { execFile } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { callerOf, signIn } from '../../../testing/api';
+import { backUp } from '../../../testing/backup';
 import { aPicture, photoForm } from '../../../testing/photos';
-import { createDatabase, dumpDatabase, postgresProgram } from '../../../testing/postgres';
 import { aPerson } from '../../../testing/records';
-import { startTestServer } from '../../../testing/server';
 import { serverForFile } from './support/shared-server';
 
 const server = await serverForFile();
-
-/** Backs up as docs/operating.md says. The function that it returns restores, and starts a server on the result. */
-async function backUp() {
-  const folder = mkdtempSync(join(tmpdir(), 'memorial-backup-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const file = join(folder, 'memorial.dump');
-  await dumpDatabase(server.databaseUrl, '--format=custom', `--file=${file}`);
-  return async () => {
-    const DATABASE_URL = await createDatabase();
-    await promisify(execFile)(postgresProgram('pg_restore'), [
-      '--no-owner',
-      '--exit-on-error',
-      `--dbname=${DATABASE_URL}`,
-      file,
-    ]);
-    const restored = await startTestServer({ DATABASE_URL });
-    onTestFinished(restored.close);
-    return restored;
-  };
-}
 
 test('a restore keeps sign-ins, cursors and photos from before the backup', async () => {
   const member = await server.join();
   await member.push({ deceased: [aPerson()] });
   const { url } = (await member.call('POST', '/media', photoForm(await aPicture().png().toBuffer()))).body;
   const { cursor } = await member.pull();
-  const restored = await (await backUp())();
+  const restored = await (await backUp(server))();
 
   const call = callerOf(restored.url, member.token);
   expect((await call('GET', `/sync?since=${cursor}`)).body).toMatchObject({ cursor, reset: false });
@@ -50,7 +24,7 @@ test('a phone learns of a restore and mends it, even after another phone wrote m
   const member = await server.join();
   const [early, lost] = [aPerson(), aPerson()];
   await member.push({ deceased: [early] });
-  const restore = await backUp();
+  const restore = await backUp(server);
   await member.push({ deceased: [lost] });
   const { cursor } = await member.pull();
 
@@ -70,7 +44,7 @@ test('a phone learns of a restore and mends it, even after another phone wrote m
 test('a restore that loses an upload is noticed although the phone never pulled after it', async () => {
   const member = await server.join();
   const { cursor } = await member.pull();
-  const restore = await backUp();
+  const restore = await backUp(server);
   const upload = await member.call('PUT', `/sync?since=${cursor}`, { records: { deceased: [aPerson()] } });
   const phone = await signIn((await restore()).url, member);
   expect((await phone.pull(upload.body.cursor)).reset).toBe(true);

@@ -21,13 +21,9 @@ export function MemberDetailsScreen(): ReactElement {
   const form = useAccountForm(
     useMemberDetailsSchema(),
     { fullName, reading, phone, birthDate: birthDate ? formatDate(birthDate, language) : '' },
-    async (details) => {
-      await account.changeDetails(details);
-      release();
-      finish(t('common.saved'));
-    },
+    (details) => account.changeDetails(details).then(() => finish(t('common.saved'))),
   );
-  const release = useLeaveGuard(form.formState.isDirty);
+  useLeaveGuard(form.formState.isDirty && !form.busy);
   return (
     <Screen title={t('club.editDetails')}>
       <MemberFields control={form.control} />

@@ -18,13 +18,11 @@ import { TOUCHED_SETTINGS } from '../store/settings';
 import type { SyncEngine } from '../sync/engine';
 import { PHOTOS_SENT } from '../sync/exchange-photos';
 import { LAST_BACKUP } from '../sync/state';
-import { SIGN_IN_LAPSED, type SessionKeeper } from './session';
+import { createDeletion, DELETION_UNANSWERED, type Deletion } from './deletion';
+import type { SessionKeeper } from './session';
 
 /** The account that this phone's records last synced with. It outlasts a sign-out. */
 export const RECORDS_OWNER = localValue<{ id: string; email: string } | null>('recordsOwner', null);
-
-/** Deleting the account was asked for and never answered, so a 401 means that it went through. */
-export const DELETION_UNANSWERED = localValue('deletionUnanswered', false);
 
 export type RecordsChoice = 'keep' | 'remove';
 
@@ -40,7 +38,7 @@ interface AccountParts {
 }
 
 /** The ways in resolve to false when the user called them off. */
-export interface AccountActions {
+export interface AccountActions extends Deletion {
   join(details: RegisterBody): Promise<boolean>;
   signIn(credentials: LoginBody): Promise<boolean>;
   requestReset(email: string): Promise<unknown>;
@@ -52,9 +50,6 @@ export interface AccountActions {
   /** Works offline. The server hears of it through `reportSignOuts`. */
   signOut(records: RecordsChoice): Promise<void>;
   reportSignOuts(): Promise<void>;
-  deleteAccount(password: string): Promise<void>;
-  /** Follows a lapsed sign-in. True when it was the answer to a deletion. */
-  concludeDeletion(): Promise<boolean>;
 }
 
 export function createAccountActions(parts: AccountParts): AccountActions {
@@ -106,39 +101,12 @@ export function createAccountActions(parts: AccountParts): AccountActions {
     }
   }
 
-  async function refreshProfile(): Promise<void> {
-    await session.update(readAnswer(profileSchema, await api.get('/account')));
-    if (store.readLocal(DELETION_UNANSWERED)) await store.writeLocal(DELETION_UNANSWERED, false);
-  }
-
-  const afterDeletion = (): Promise<void> =>
-    sync.betweenSyncs(async () => {
-      await session.end();
-      await disownRecords('keep');
-      await store.writeLocal(SIGN_IN_LAPSED, false);
-      await store.writeLocal(DELETION_UNANSWERED, false);
-    });
-
-  async function deleteAccount(password: string): Promise<void> {
-    let mayBeGone = store.readLocal(DELETION_UNANSWERED);
-    try {
-      await refreshProfile();
-      mayBeGone = false;
-      await sync.syncAll();
-      await store.writeLocal(DELETION_UNANSWERED, true);
-      mayBeGone = true;
-      await api.delete('/account', { data: { password } });
-    } catch (error) {
-      const code = failureCode(error);
-      if (code === 'wrong_password' || code === 'too_many_requests') await store.writeLocal(DELETION_UNANSWERED, false);
-      if (!mayBeGone || code !== 'unauthorized') throw error;
-    }
-    await afterDeletion();
-  }
+  const refreshProfile = async (): Promise<void> =>
+    session.update(readAnswer(profileSchema, await api.get('/account')));
 
   return {
     refreshProfile,
-    deleteAccount,
+    ...createDeletion({ store, api, session, sync, disownRecords: () => disownRecords('keep') }),
     join: (details) => enter(details.email, () => register(details)),
     signIn: (credentials) => enter(credentials.email, () => authenticate('/auth/login', credentials)),
     resetPassword: (reset) => enter(reset.email, () => authenticate('/auth/reset/confirm', reset)),
@@ -158,10 +126,5 @@ export function createAccountActions(parts: AccountParts): AccountActions {
           if (failureCode(error) !== 'unauthorized') throw error;
         }),
       ),
-    async concludeDeletion() {
-      const deleted = store.readLocal(DELETION_UNANSWERED);
-      if (deleted) await afterDeletion();
-      return deleted;
-    },
   };
 }

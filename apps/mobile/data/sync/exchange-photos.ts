@@ -1,4 +1,4 @@
-import { PHOTO_FIELD, photoListSchema, photoUrlOf } from '@memorial/core';
+import { PHOTO_FIELD, photoAnswerSchema, photoListSchema, photoUrlOf } from '@memorial/core';
 import { ApiFailure, failureCode, readAnswer } from '../api/client';
 import { photoIdsInUse } from '../photos/sweep';
 import { localValue, valueIn } from '../store/local-values';
@@ -25,7 +25,7 @@ async function upload({ api, request, photos, reportFault }: Attempt, id: string
   const form = new FormData();
   form.append(PHOTO_FIELD, part as Blob);
   try {
-    await api.post('/media', form, { ...request, params: { id } });
+    readAnswer(photoAnswerSchema, await api.post('/media', form, { ...request, params: { id } }));
     return true;
   } catch (error) {
     if (!REFUSALS_OF_ONE_PHOTO.includes(failureCode(error) ?? '')) throw error;

@@ -42,7 +42,7 @@ export function answerAsMember(profile = aProfile()) {
   answer('GET /sync', () => syncAnswer());
   answer('PUT /sync', () => syncAnswer());
   answer('GET /media', () => ({ ids: [] }));
-  answer('POST /media', () => ({}));
+  answer('POST /media', (_form, { params: { id } }) => ({ id, url: `/media/${id}` }));
 }
 
 /** Signs this phone in, before or after `launchApp`. Script your own answers to the routes above afterwards. */

@@ -1,0 +1,69 @@
+import type { AxiosInstance } from 'axios';
+import { failureCode } from '../api/client';
+import { localValue } from '../store/local-values';
+import type { RecordStore } from '../store/record-store';
+import type { SyncEngine } from '../sync/engine';
+import { SIGN_IN_LAPSED, type SessionKeeper } from './session';
+
+/** Deleting the account was asked for and never answered, so a 401 means that it went through. */
+export const DELETION_UNANSWERED = localValue('deletionUnanswered', false);
+
+export interface Deletion {
+  /** Deletes nothing until the phone holds every record and photo. */
+  deleteAccount(password: string): Promise<void>;
+  /** Follows a lapsed sign-in. True when that was the answer to a deletion. */
+  concludeDeletion(): Promise<boolean>;
+}
+
+interface DeletionParts {
+  store: RecordStore;
+  api: AxiosInstance;
+  session: SessionKeeper;
+  sync: SyncEngine;
+  disownRecords(): Promise<void>;
+}
+
+export function createDeletion({ store, api, session, sync, disownRecords }: DeletionParts): Deletion {
+  let asking = false;
+
+  // A sync that succeeds shows that the call never arrived.
+  sync.onFinished(() => {
+    if (asking || !store.readLocal(DELETION_UNANSWERED)) return;
+    store.writeLocal(DELETION_UNANSWERED, false).catch(() => undefined);
+  });
+
+  const afterDeletion = (): Promise<void> =>
+    sync.betweenSyncs(async () => {
+      await session.end();
+      await disownRecords();
+      await store.writeLocal(SIGN_IN_LAPSED, false);
+      await store.writeLocal(DELETION_UNANSWERED, false);
+    });
+
+  return {
+    async deleteAccount(password) {
+      let mayBeGone = store.readLocal(DELETION_UNANSWERED);
+      try {
+        // A sync may be patient with a slow link; this call says "connection needed" in the usual time.
+        await api.get('/account');
+        await sync.syncAll();
+        asking = mayBeGone = true;
+        await store.writeLocal(DELETION_UNANSWERED, true);
+        await api.delete('/account', { data: { password } });
+      } catch (error) {
+        const code = failureCode(error);
+        if (code === 'wrong_password' || code === 'too_many_requests')
+          await store.writeLocal(DELETION_UNANSWERED, false);
+        if (!mayBeGone || code !== 'unauthorized') throw error;
+      } finally {
+        asking = false;
+      }
+      await afterDeletion();
+    },
+    async concludeDeletion() {
+      const deleted = store.readLocal(DELETION_UNANSWERED);
+      if (deleted) await afterDeletion();
+      return deleted;
+    },
+  };
+}
