@@ -2,7 +2,6 @@ import { AppState } from 'react-native';
 import { parseReminderId, type HeldReminder } from '@memorial/core';
 import { navigationRef } from '@/app/routes';
 import { createReminderKeeper } from '@/data/reminders/keeper';
-import { localValue } from '@/data/store/local-values';
 import type { StoreState } from '@/data/store/record-store';
 import { scheduler } from '@/device/scheduler';
 import { restartIfZoneChanged } from '@/device/time-zone';
@@ -12,7 +11,6 @@ import { currentSettings, store } from './records';
 import { openSystemSettings } from './system-settings';
 import { i18n } from './translation';
 
-const PERMISSION_EXPLAINED = localValue('notificationsExplained', false);
 const LOOK_AGAIN_MS = 60_000;
 const TEST_DELAY_MS = 5000;
 
@@ -38,11 +36,10 @@ export function sendTestReminder(): Promise<void> {
   return scheduler.schedule('test', new Date(Date.now() + TEST_DELAY_MS), text);
 }
 
-/** Once, when the first person is saved or restored. After that the banner on Home offers it. */
+/** When the first person is saved or restored. After that the banner on Home offers it. */
 async function explainAndAsk(): Promise<void> {
   await reminders.rebuild();
-  if (reminders.status.getState().permission !== 'askable' || store.readLocal(PERMISSION_EXPLAINED)) return;
-  await store.writeLocal(PERMISSION_EXPLAINED, true);
+  if (reminders.status.getState().permission !== 'askable') return;
   const agreed = await confirm({
     title: i18n.t('reminders.ask.title'),
     message: i18n.t('reminders.ask.message', { time: currentSettings().reminderTime }),

@@ -109,6 +109,22 @@ it.each([
   expect(keeper.status.getState()).toMatchObject({ failed: false, coveredThrough: '2032-03-30' });
 });
 
+it('still gives a reminder that falls due while a cancel hangs', async () => {
+  const keeper = launch();
+  const gone = await register('2024-01-31');
+  await keeper.rebuild();
+  await editor.remove('deceased', gone);
+  await register('2024-01-02');
+  jest.setSystemTime(localInstant({ date: '2027-03-02', time: '08:00' }).getTime() - 7000);
+  cancelCall.mockImplementationOnce(never);
+  void keeper.rebuild();
+  await jest.advanceTimersByTimeAsync(20_000);
+  await deliverDue();
+
+  expect(shownAt()).toEqual(['2027-03-02 08:00']);
+  expect(pendingInOrder().filter(({ id }) => id.includes(gone))).toEqual([]);
+});
+
 it('cancels nothing when the records could not be read, or the system will not list its own', async () => {
   await register('2024-01-31');
   await launch().rebuild();

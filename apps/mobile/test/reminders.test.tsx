@@ -10,6 +10,7 @@ import { localClock, localInstant } from '@memorial/core';
 import { Root } from '@/app/Root';
 import { navigationRef } from '@/app/routes';
 import { currentSettings, editor, store } from '@/context/records';
+import { signedIn } from './support/account';
 import { goTo, launchApp, stored, tap, type } from './support/app';
 import {
   AndroidImportance,
@@ -20,6 +21,7 @@ import {
   system,
   tapNotification,
 } from './support/notifications';
+import { answer } from './support/server';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', android: { package: 'jp.example.app' } } }));
@@ -230,6 +232,38 @@ describe('Reminder check', () => {
     scheduleNotificationAsync.mockImplementation(schedule);
     await tap('Try again');
     expect(screen.getByText('Your reminders are set')).toBeOnTheScreen();
+  });
+
+  it('shows a member the last backup and the e-mails in trouble', async () => {
+    const deceasedId = await registerTaro();
+    const serviceId = await stored('services', { deceasedId, title: 'Spring service', date: '2027-03-14' });
+    const address = 'jiro@example.com';
+    await stored('notifyEmails', { deceasedId, address });
+    const refused = {
+      id: serviceId,
+      serviceId,
+      deceasedId,
+      address,
+      kind: 'invitation',
+      state: 'failed',
+      cause: 'address_refused',
+    };
+    const deliveries = [{ ...refused, at: new Date().toISOString() }];
+    answer('GET /mail', () => ({
+      deliveries,
+      stoppedAddresses: [],
+      senderName: 'Hanako',
+      replyable: true,
+      dailyLimit: 300,
+    }));
+    await launchApp();
+    await signedIn();
+    await goTo('ReminderCheck');
+
+    expect(await screen.findByText(/Backed up.*7 Mar, 07:00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Some e-mails need your attention/)).toBeOnTheScreen();
+    await tap(/Taro Yamada, Spring service/);
+    expect(navigationRef.getCurrentRoute().name).toBe('NotifyEmails');
   });
 
   if (onAndroid) {

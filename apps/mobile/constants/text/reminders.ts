@@ -57,6 +57,7 @@ export const reminders = defineText(
       count_one: '1 reminder',
       count_other: '{{count}} reminders',
       next: 'Next',
+      nextFor: 'For',
       covered: 'Covered through',
       everything: 'Every planned day',
       coveredNote: 'The phone holds the nearest 60. Open the app before that date and it sets the next ones.',
@@ -100,13 +101,13 @@ export const reminders = defineText(
       later: 'あとで',
     },
     problem: {
-      askable: { title: '通知がオフになっています', message: '通知を許可するまで、命日や法要の通知は届きません。' },
+      askable: { title: '通知がオフです', message: '通知を許可するまで、命日や法要の通知は届きません。' },
       blocked: {
-        title: '通知がオフになっています',
-        message: 'このままでは命日や法要の通知が届きません。端末の設定で通知をオンにしてください。',
+        title: '通知がオフです',
+        message: '命日や法要をお知らせできません。端末の設定でオンにしてください。',
       },
       channelOff: {
-        title: '命日と法要の通知がオフになっています',
+        title: '命日と法要の通知がオフです',
         message: '端末の設定で「命日と法要」をオンにしてください。',
       },
       failed: {
@@ -116,7 +117,7 @@ export const reminders = defineText(
     },
     check: {
       title: '通知の確認',
-      question: '通知がきちんと届くか調べます',
+      question: '通知が届くか調べます',
       allSet: '通知は予約されています',
       evenWhenClosed: 'アプリを閉じていても、電波がなくても届きます。',
       onlyWhileOpen:
@@ -139,6 +140,7 @@ export const reminders = defineText(
       held: '予約中の通知',
       count_other: '{{count}}件',
       next: '次の通知',
+      nextFor: 'お名前',
       covered: '予約済みの最終日',
       everything: 'すべて予約済み',
       coveredNote: '端末に予約できるのは近い順に60件です。最終日までにアプリを開くと、その先の分が予約されます。',
@@ -147,7 +149,7 @@ export const reminders = defineText(
         title: 'バックアップとメール',
         signedOut:
           'ログインしていないため、この端末からのバックアップとご親族への案内メールは行われません。通知は変わらず届きます。',
-        join: '会員登録・ログイン',
+        join: '入会・ログイン',
         mailFine: '問題のある案内メールはありません。',
         mailUnknown: '案内メールの状況は、サーバーにつながると確認できます。',
         mailOnHold: '会員資格の停止中は、案内メールが送られません。葬儀社にお問い合わせください。',

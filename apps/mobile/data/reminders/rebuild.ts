@@ -31,6 +31,9 @@ export interface RebuildOutcome {
   errors: unknown[];
 }
 
+// A slow cancel can outlast a reminder that is nearly due, and the system drops a date that has passed.
+const stillAhead = (at: number): Date => new Date(Math.max(at, Date.now() + 2000));
+
 async function heldReminders(scheduler: ReminderScheduler): Promise<HeldReminder[]> {
   const held = await withinDeadline(scheduler.held());
   return held.filter(({ id }) => parseReminderId(id)).sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
@@ -68,7 +71,7 @@ export async function rebuildOnce(
 
   // Cancelling comes first, to stay under the 64 that iOS keeps.
   await Promise.all(cancel.map((id) => attempt(scheduler.cancel(id))));
-  await Promise.all(schedule.map(({ id, at, ...text }) => attempt(scheduler.schedule(id, new Date(at), text))));
+  await Promise.all(schedule.map(({ id, at, ...text }) => attempt(scheduler.schedule(id, stillAhead(at), text))));
   const held = cancel.length + schedule.length ? await heldReminders(scheduler) : before;
 
   const dropped = schedule.some(({ id, at }) => at > Date.now() && !held.some((reminder) => reminder.id === id));

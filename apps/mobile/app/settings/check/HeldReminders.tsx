@@ -39,16 +39,14 @@ export function HeldReminders(): ReactElement {
       {allowed && Platform.OS === 'android' && switchRow(t('reminders.channel'), permission === 'granted')}
       <FactRow label={t('reminders.check.held')} value={t('reminders.check.count', { count: held.length })} />
       {nextAt && (
-        <FactRow
-          label={t('reminders.check.next')}
-          value={`${next.title}\n${formatDay(nextAt.date, language, nextAt.time)}`}
-        />
-      )}
-      {next && (
-        <FactRow
-          label={t('reminders.check.covered')}
-          value={coveredThrough ? formatDate(coveredThrough, language) : t('reminders.check.everything')}
-        />
+        <>
+          <FactRow label={t('reminders.check.next')} value={formatDay(nextAt.date, language, nextAt.time)} />
+          <FactRow label={t('reminders.check.nextFor')} value={next.title} />
+          <FactRow
+            label={t('reminders.check.covered')}
+            value={coveredThrough ? formatDate(coveredThrough, language) : t('reminders.check.everything')}
+          />
+        </>
       )}
       {rebuiltAt !== undefined && (
         <FactRow label={t('reminders.check.rebuilt')} value={formatMoment(localClock(new Date(rebuiltAt)), language)} />
