@@ -21,9 +21,6 @@ begin
   if death_date > staff.today() then
     raise exception 'The death date may not be in the future.';
   end if;
-  if expires_at < staff.today() then
-    raise exception 'The code would already have expired.';
-  end if;
   if jsonb_typeof(services) <> 'array' or exists (
     select from jsonb_array_elements(services) service
     where jsonb_typeof(service) <> 'object' or service - '{title,date,venue}'::text[] <> '{}'
@@ -131,7 +128,9 @@ create trigger forget_qr_people before delete on accounts for each row execute f
 create procedure grant_staff_access() language plpgsql as $$
 begin
   grant usage on schema staff to memorial_staff;
-  grant execute on all functions in schema staff to memorial_staff;
+  grant execute on function
+    staff.today, staff.issue_qr, staff.reset_qr, staff.publish_announcement, staff.publish_coupon, staff.suspend_member
+  to memorial_staff;
   grant select on all tables in schema staff to memorial_staff;
   grant update, delete on staff.announcements, staff.coupons to memorial_staff;
   alter default privileges in schema staff grant select on tables to memorial_staff;
