@@ -1,16 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { Spinner } from '@/components/item/Spinner';
+import { AnnouncementScreen } from './announcements/AnnouncementScreen';
 import { AnnouncementsScreen } from './announcements/AnnouncementsScreen';
 import { ChangePasswordScreen } from './club/ChangePasswordScreen';
 import { DeleteAccountScreen } from './club/DeleteAccountScreen';
 import { MemberDetailsScreen } from './club/MemberDetailsScreen';
 import { ResetPasswordScreen } from './club/ResetPasswordScreen';
 import { SignInScreen } from './club/SignInScreen';
+import { CouponScreen } from './coupons/CouponScreen';
 import { DeceasedDetailScreen } from './deceased/DeceasedDetailScreen';
 import { DeceasedFormScreen } from './deceased/DeceasedFormScreen';
 import { MailPreviewScreen } from './notify/MailPreviewScreen';
 import { NotifyEmailsScreen } from './notify/NotifyEmailsScreen';
+import { QrConfirmScreen } from './qr/QrConfirmScreen';
 import type { StackParams } from './routes';
 import { ServiceFormScreen } from './services/ServiceFormScreen';
 import { ReminderCheckScreen } from './settings/ReminderCheckScreen';
@@ -21,7 +24,7 @@ import { FaultReportsScreen } from './your-data/FaultReportsScreen';
 import { HeldDataScreen } from './your-data/HeldDataScreen';
 import { YourDataScreen } from './your-data/YourDataScreen';
 
-const QrScanScreen = lazy(async () => ({ default: (await import('./qr/QrScanScreen')).QrScanScreen }));
+const QrScanScreen = lazy(async () => ({ default: (await import('./camera-screens')).QrScanScreen }));
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -54,7 +57,10 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="FaultReports" component={FaultReportsScreen} />
 
       <Stack.Screen name="QrScan" component={QrScanScreen} />
+      <Stack.Screen name="QrConfirm" component={QrConfirmScreen} />
       <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
+      <Stack.Screen name="Announcement" component={AnnouncementScreen} />
+      <Stack.Screen name="Coupon" component={CouponScreen} />
 
       <Stack.Screen name="MemberForm" component={MemberFormScreen} />
     </Stack.Navigator>

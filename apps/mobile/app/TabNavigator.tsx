@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { Spinner } from '@/components/item/Spinner';
 import { FloatingTabs } from '@/components/navigation/FloatingTabs';
 import { tw } from '@/constants/theme';
+import { countUnread, useCoupons } from '@/hooks/useCompanyLists';
 import { ClubScreen } from './club/ClubScreen';
 import { CouponsScreen } from './coupons/CouponsScreen';
 import { HomeScreen } from './home/HomeScreen';
@@ -12,7 +13,7 @@ import type { TabParams } from './routes';
 
 // These bring the animation, layout and camera libraries, which Home should not wait for.
 const FamilyTreeScreen = lazy(async () => ({ default: (await import('./tree/FamilyTreeScreen')).FamilyTreeScreen }));
-const MagnifierScreen = lazy(async () => ({ default: (await import('./magnifier/MagnifierScreen')).MagnifierScreen }));
+const MagnifierScreen = lazy(async () => ({ default: (await import('./camera-screens')).MagnifierScreen }));
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -27,6 +28,7 @@ function TabPage({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  const unreadCoupons = countUnread(useCoupons());
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -35,7 +37,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="FamilyTree" component={FamilyTreeScreen} />
-      <Tabs.Screen name="Coupons" component={CouponsScreen} />
+      <Tabs.Screen name="Coupons" component={CouponsScreen} options={{ tabBarBadge: unreadCoupons }} />
       <Tabs.Screen name="Magnifier" component={MagnifierScreen} />
       <Tabs.Screen name="Club" component={ClubScreen} />
     </Tabs.Navigator>

@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Relation } from '@memorial/core';
+import type { ScannedPerson } from '@/data/company/qr-codes';
 
 export type TabName = 'Home' | 'FamilyTree' | 'Coupons' | 'Magnifier' | 'Club';
 export type TabParams = Record<TabName, undefined>;
@@ -29,7 +30,10 @@ export type StackParams = {
   FaultReports: undefined;
 
   QrScan: undefined;
+  QrConfirm: ScannedPerson;
   Announcements: undefined;
+  Announcement: { announcementId: string };
+  Coupon: { couponId: string };
 
   MemberForm: { memberId?: string; addTo?: { memberId: string; relation: Relation } };
 };

@@ -33,6 +33,7 @@ export const glow = {
 export const LARGE_TEXT_SCALE = 1.3;
 
 export const typeStyles = {
+  display: { font: 'input', size: 34 },
   title: { font: 'heading', size: 26 },
   heading: { font: 'heading', size: 20 },
   subheading: { font: 'heading', size: 17 },

@@ -1,4 +1,5 @@
 import { defineBackgroundTask, registerBackgroundTask } from '@/device/background-task';
+import { checkAnnouncements } from './company';
 import { reportFault } from './faults';
 import { catchUpOnMail } from './mail';
 import { openRecords } from './records';
@@ -6,7 +7,7 @@ import { reminders } from './reminders';
 import { catchUp } from './sync-triggers';
 
 /** What the background task does once the records are read. No feature has been started then. */
-const JOBS: (() => Promise<unknown>)[] = [() => catchUp().then(catchUpOnMail)];
+const JOBS: (() => Promise<unknown>)[] = [() => catchUp().then(catchUpOnMail), checkAnnouncements];
 
 defineBackgroundTask(async () => {
   await openRecords();

@@ -1,4 +1,5 @@
 import { startBackgroundTask } from './background';
+import { startCompanyNews } from './company';
 import { startMail } from './mail';
 import { startChangeNotices } from './mail-notices';
 import { startNetwork } from './network';
@@ -15,6 +16,7 @@ const FEATURES: (() => () => void)[] = [
   startMail,
   startChangeNotices,
   startSync,
+  startCompanyNews,
 ];
 
 export function startFeatures(): () => void {

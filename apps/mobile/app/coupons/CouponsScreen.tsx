@@ -1,6 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { CompanyCard } from '@/components/item/CompanyCard';
+import { CompanyListScreen } from '@/components/layout/CompanyListScreen';
+import { couponsQuery } from '@/context/company';
+import { useCoupons, useValidityText } from '@/hooks/useCompanyLists';
 
 export function CouponsScreen(): ReactElement {
-  return <Screen title="Coupons">{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const validityOf = useValidityText();
+  return (
+    <CompanyListScreen
+      title={t('common.tabs.Coupons')}
+      query={couponsQuery}
+      items={useCoupons()}
+      empty={{ icon: 'coupon', ...t('coupons.empty', { returnObjects: true }) }}
+      renderItem={(coupon) => (
+        <CompanyCard
+          title={coupon.shopName}
+          detail={coupon.offer}
+          date={validityOf(coupon)}
+          unread={coupon.unread}
+          greyed={coupon.expired}
+          onPress={() => navigation.navigate('Coupon', { couponId: coupon.id })}
+        />
+      )}
+    />
+  );
 }

@@ -28,6 +28,7 @@ const PATHS = {
   person: `${ring(12, 8.5, 3.5)}M5 20c.5-4 3.5-5.5 7-5.5s6.5 1.5 7 5.5`,
   mail: 'M3.5 6h17v12h-17zM3.5 7l8.5 6.5L20.5 7',
   alert: `${ring(12, 12, 9)}M12 7.5V13M12 16.3v.2`,
+  camera: `M3 8h4l1.5-2.5h7L17 8h4v11H3z${ring(12, 13, 3.3)}`,
   eye: EYE,
   eyeOff: `${EYE}M4 20L20 4`,
 };

@@ -2,13 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/button/RoundButton';
+import { countUnread, useAnnouncements } from '@/hooks/useCompanyLists';
 
 export function TabHeaderButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unread = countUnread(useAnnouncements());
   return (
     <>
-      <RoundButton icon="bell" label={t('common.announcements')} onPress={() => navigation.navigate('Announcements')} />
+      <RoundButton
+        icon="bell"
+        label={t('common.announcements')}
+        unread={unread}
+        onPress={() => navigation.navigate('Announcements')}
+      />
       <RoundButton icon="settings" label={t('common.settings')} onPress={() => navigation.navigate('Settings')} />
     </>
   );

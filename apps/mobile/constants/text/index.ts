@@ -1,12 +1,16 @@
 export { account } from './account';
+export { announcements } from './announcements';
 export { backup } from './backup';
+export { camera } from './camera';
 export { club } from './club';
 export { common } from './common';
+export { coupons } from './coupons';
 export { deceased } from './deceased';
 export { fields } from './fields';
 export { home } from './home';
 export { mail } from './mail';
 export { notify } from './notify';
+export { qr } from './qr';
 export { reminders } from './reminders';
 export { reports } from './reports';
 export { services } from './services';

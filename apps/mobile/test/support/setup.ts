@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
+import { resetCamera } from './camera';
 import { resetNotifications } from './notifications';
 import { resetKeychain } from './secure-store';
 import { resetServer } from './server';
@@ -14,6 +15,11 @@ jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   digest: (algorithm: string, bytes: Uint8Array) => require('node:crypto').subtle.digest(algorithm, bytes),
   randomUUID: () => require('node:crypto').randomUUID(),
+}));
+jest.mock('expo-camera', () => require('./camera'));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Medium: 'medium' },
+  impactAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-intent-launcher', () => ({
@@ -45,4 +51,5 @@ beforeEach(async () => {
   resetServer();
   resetKeychain();
   resetNotifications();
+  resetCamera();
 });

@@ -1,5 +1,5 @@
 import type { Announcement, Coupon } from '../api';
-import { daysBetween, type CalendarDate } from '../calendar';
+import { daysBetween, japanClock, type CalendarDate } from '../calendar';
 
 export const newestFirst = (announcements: readonly Announcement[]): Announcement[] =>
   [...announcements].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
@@ -14,3 +14,5 @@ export function couponsOn(coupons: readonly Coupon[], today: CalendarDate): Coup
     .filter(({ validFrom }) => validFrom <= today)
     .sort((a, b) => Number(isExpired(a, today)) - Number(isExpired(b, today)) || distance(a) - distance(b));
 }
+
+export const publishedOn = ({ publishedAt }: Announcement): CalendarDate => japanClock(new Date(publishedAt)).date;

@@ -1,0 +1,71 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDay, serviceTitle, standardKeyOfTitle } from '@memorial/core';
+import type { ScreenProps } from '@/app/routes';
+import { DeceasedForm } from '@/components/deceased/DeceasedForm';
+import { ToggleRow } from '@/components/input/ToggleRow';
+import { Notice } from '@/components/item/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { choose } from '@/context/dialog';
+import { describeQrFailure, qrCodes } from '@/context/qr';
+import { newId } from '@/context/records';
+import { useRecord } from '@/hooks/useRecords';
+import type { BeforeStore } from '@/hooks/useSavePerson';
+import { useLanguage } from '@/hooks/useSettings';
+
+export function QrConfirmScreen({ route: { params: scanned } }: ScreenProps<'QrConfirm'>): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { record, deceasedId } = scanned;
+  const [services, setServices] = useState(() =>
+    record.services.map((service) => {
+      const standardKey = standardKeyOfTitle(service.title, 'ja') ?? standardKeyOfTitle(service.title, 'en');
+      return { id: newId(), wanted: true, fields: { ...service, standardKey, deceasedId } };
+    }),
+  );
+
+  const isStored = useRecord('deceased', deceasedId) !== undefined;
+  useEffect(() => {
+    // The store reports a failed write.
+    if (isStored) qrCodes.finish(record.code).catch(() => undefined);
+  }, [isStored, record.code]);
+
+  const redeem: BeforeStore = async () => {
+    try {
+      await qrCodes.redeem(scanned);
+    } catch (error) {
+      const { title = t('qr.confirm.notSaved'), message } = describeQrFailure(error);
+      void choose({ title, message, choices: [], cancel: t('common.close') });
+      return false;
+    }
+    return {
+      fields: { source: 'qr', sourceCode: record.code },
+      edits: services.filter(({ wanted }) => wanted).map(({ id, fields }) => ({ kind: 'services', id, fields })),
+    };
+  };
+
+  return (
+    <Screen title={t('qr.confirm.title')}>
+      <Notice message={t('qr.confirm.message')} />
+      <DeceasedForm id={deceasedId} initial={record} beforeStore={redeem}>
+        {services.length > 0 && (
+          <Section title={t('qr.confirm.services')}>
+            {services.map(({ id, wanted, fields }) => (
+              <ToggleRow
+                key={id}
+                role="checkbox"
+                label={serviceTitle(fields, language)}
+                detail={[formatDay(fields.date, language), fields.venue].filter(Boolean).join('\n')}
+                value={wanted}
+                onChange={(wanted) =>
+                  setServices(services.map((each) => (each.id === id ? { ...each, wanted } : each)))
+                }
+              />
+            ))}
+          </Section>
+        )}
+      </DeceasedForm>
+    </Screen>
+  );
+}

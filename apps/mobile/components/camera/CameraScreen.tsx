@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { PillButton } from '@/components/button/PillButton';
+import { EmptyState } from '@/components/item/EmptyState';
+import { Spinner } from '@/components/item/Spinner';
+import { Screen, useContentPadding } from '@/components/layout/Screen';
+import { tw } from '@/constants/theme';
+import { reportFault } from '@/context/faults';
+import { openSystemSettings } from '@/context/system-settings';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
+
+interface Props {
+  title: string;
+  /** Mounted only while the screen is in view, so that leaving releases the camera and its light. */
+  children(onMountError: (error: unknown) => void): ReactNode;
+}
+
+/** A screen that needs the camera, with the explanation for when it cannot have it. */
+export function CameraScreen({ title, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const padding = useContentPadding();
+  const { access, inView } = useCameraAccess();
+  const [failed, setFailed] = useState(false);
+
+  function onMountError(error: unknown): void {
+    reportFault('camera-failed', error);
+    setFailed(true);
+  }
+
+  function content(): ReactNode {
+    if (access === 'asking') return <Spinner />;
+    if (access === 'granted' && !failed) return inView && children(onMountError);
+    const denied = access === 'denied';
+    return (
+      <EmptyState icon="camera" {...t(denied ? 'camera.denied' : 'camera.failed', { returnObjects: true })}>
+        {denied ? (
+          <PillButton label={t('common.openSettings')} onPress={() => openSystemSettings('app')} />
+        ) : (
+          <PillButton label={t('common.retry')} onPress={() => setFailed(false)} />
+        )}
+        <PillButton
+          look="outline"
+          label={t('camera.enterManually')}
+          onPress={() => navigation.navigate('DeceasedForm')}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen title={title} scroll={false}>
+      <ScrollView contentContainerStyle={[tw`grow gap-3`, padding]}>{content()}</ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PillButton } from '@/components/button/PillButton';
+import { EmptyState } from '@/components/item/EmptyState';
+import { Notice } from '@/components/item/Notice';
+import { Spinner } from '@/components/item/Spinner';
+import { tw } from '@/constants/theme';
+import type { ListQuery } from '@/context/company';
+import { failureCode } from '@/data/api/client';
+import { useOnline } from '@/hooks/useOnline';
+import { Screen, useContentPadding } from './Screen';
+
+interface Props<Item> {
+  title: string;
+  query: ListQuery;
+  items?: Item[];
+  empty: ComponentProps<typeof EmptyState>;
+  renderItem(item: Item): ReactElement;
+}
+
+// New items come in at the top, where they should be seen.
+const FOLLOW_THE_TOP = { disabled: true };
+
+function CompanyList<Item extends { id: string }>({ query, items, empty, renderItem }: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const padding = useContentPadding();
+  const online = useOnline();
+  const { error, isFetching, refetch } = useQuery({ ...query, enabled: useIsFocused() });
+  const offline = !online || failureCode(error) === 'offline';
+
+  const banner = (offline || error) && (
+    <View style={tw`pb-3`}>
+      <Notice
+        title={offline ? t('common.offline') : t('announcements.list.notUpdated')}
+        message={t(items ? 'announcements.list.lastCopy' : 'announcements.list.noCopy')}
+      >
+        <PillButton look="outline" label={t('common.retry')} busy={isFetching} onPress={refetch} />
+      </Notice>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={tw`pb-3`}>{renderItem(item)}</View>}
+      ListHeaderComponent={banner}
+      ListEmptyComponent={items ? <EmptyState {...empty} /> : banner ? null : <Spinner />}
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      contentContainerStyle={padding}
+    />
+  );
+}
+
+/** Shows the phone's copy at once, and asks the server for a newer one whenever the screen comes into view. */
+export function CompanyListScreen<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  return (
+    <Screen title={props.title} scroll={false}>
+      <CompanyList {...props} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { AppState } from 'react-native';
+import type { Announcement } from '@memorial/core';
+import { navigationRef } from '@/app/routes';
+import { ANNOUNCEMENTS, COUPONS, downloadList } from '@/data/company/lists';
+import { createBackendChannel, type PushChannel } from '@/data/company/push-channel';
+import { receiveAnnouncement } from '@/data/company/receive';
+import { onAnnouncementTapped, raiseAnnouncement } from '@/device/push-notification';
+import { api } from './api';
+import { reportFault } from './faults';
+import { onBackInReach } from './network';
+import { queryClient } from './query-client';
+import { newId, store } from './records';
+import { session, sessionKeeper } from './session';
+import { i18n } from './translation';
+
+const ASK_AGAIN_MS = 30_000;
+
+const notify = (announcement: Announcement): Promise<void> =>
+  raiseAnnouncement(announcement, i18n.t('announcements.notification')).catch((error: unknown) =>
+    reportFault('schedule-failed', error),
+  );
+
+export const listenTo = (channel: PushChannel): (() => void) =>
+  channel.onMessage((announcement) => receiveAnnouncement(store, announcement, notify));
+
+const channel = createBackendChannel({ store, newId, download: () => downloadList({ api, store }, ANNOUNCEMENTS) });
+
+// For as long as the bundle runs, since the background task starts no feature.
+listenTo(channel);
+
+export interface ListQuery {
+  queryKey: string[];
+  queryFn(): Promise<null>;
+  gcTime: number;
+}
+
+/** The items live in the store. The query holds how the last download went, and joins downloads that overlap. */
+const listQuery = (name: string, download: () => Promise<unknown>): ListQuery => ({
+  queryKey: [name],
+  queryFn: () => download().then(() => null),
+  gcTime: Infinity,
+});
+
+export const announcementsQuery = listQuery('announcements', channel.check);
+export const couponsQuery = listQuery('coupons', () => downloadList({ api, store }, COUPONS));
+
+export const checkAnnouncements = (): Promise<void> => queryClient.prefetchQuery(announcementsQuery);
+
+export function startCompanyNews(): () => void {
+  let registeredFor: string | undefined;
+
+  async function registerPushToken(): Promise<void> {
+    try {
+      const signIn = await sessionKeeper.token();
+      if (!signIn || signIn === registeredFor) return;
+      registeredFor = signIn;
+      await api.post('/push/register', { token: await channel.register() });
+    } catch {
+      // The next round tries again.
+      registeredFor = undefined;
+    }
+  }
+
+  function askBackend(): void {
+    if (AppState.currentState === 'background') return;
+    void checkAnnouncements();
+    void queryClient.prefetchQuery(couponsQuery);
+    void registerPushToken();
+  }
+
+  askBackend();
+  const rounds = setInterval(askBackend, ASK_AGAIN_MS);
+  const stops = [
+    onBackInReach(askBackend),
+    session.subscribe(() => void registerPushToken()),
+    onAnnouncementTapped((announcementId) => navigationRef.navigate('Announcement', { announcementId })),
+  ];
+  return () => {
+    clearInterval(rounds);
+    stops.forEach((stop) => stop());
+  };
+}

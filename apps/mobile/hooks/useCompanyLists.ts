@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  couponsOn,
+  formatDate,
+  isExpired,
+  japanClock,
+  newestFirst,
+  type Announcement,
+  type Coupon,
+} from '@memorial/core';
+import { store } from '@/context/records';
+import { ANNOUNCEMENTS, COUPONS, markRead, type CompanyList } from '@/data/company/lists';
+import { useLocalValue } from './useLocalValue';
+import { useLanguage } from './useSettings';
+import { useToday } from './useToday';
+
+export type ListedAnnouncement = Announcement & { unread: boolean };
+export type ListedCoupon = Coupon & { unread: boolean; expired: boolean };
+
+/** Nothing until the server has answered once. */
+export function useAnnouncements(): ListedAnnouncement[] | undefined {
+  const items = useLocalValue(ANNOUNCEMENTS.items);
+  const readIds = useLocalValue(ANNOUNCEMENTS.readIds);
+  return items ? newestFirst(items).map((item) => ({ ...item, unread: !readIds.includes(item.id) })) : undefined;
+}
+
+/** Nothing until the server has answered once. An expired coupon is never unread. */
+export function useCoupons(): ListedCoupon[] | undefined {
+  const items = useLocalValue(COUPONS.items);
+  const readIds = useLocalValue(COUPONS.readIds);
+  const today = useToday(japanClock);
+  if (!items) return undefined;
+  return couponsOn(items, today).map((item) => {
+    const expired = isExpired(item, today);
+    return { ...item, expired, unread: !expired && !readIds.includes(item.id) };
+  });
+}
+
+export function useValidityText(): (coupon: ListedCoupon) => string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return ({ expired, validTo }) =>
+    t(expired ? 'coupons.expired' : 'coupons.validTo', { date: formatDate(validTo, language) });
+}
+
+export const countUnread = (items: { unread: boolean }[] = []): number => items.filter(({ unread }) => unread).length;
+
+export function useMarkRead(list: CompanyList<unknown>, id: string): void {
+  // The store reports a failed write, and the item then stays unread.
+  useEffect(() => void markRead(store, list, id).catch(() => undefined), [list, id]);
+}
