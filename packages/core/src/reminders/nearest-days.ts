@@ -24,7 +24,8 @@ export class NearestDays {
   serviceHorizon: CalendarDate = FAR_FUTURE;
   /** On the horizon itself, the last person who still fits. */
   private lastPerson = '';
-  private readonly days = new Map<string, RemindedDay>();
+  private days: RemindedDay[] = [];
+  private readonly byDateAndPerson: Record<CalendarDate, Map<string, RemindedDay>> = {};
 
   constructor(
     private readonly count: number,
@@ -33,26 +34,25 @@ export class NearestDays {
 
   add(deceasedId: string, date: CalendarDate, event: MemorialEvent): void {
     if (date > this.horizon || (date === this.horizon && deceasedId > this.lastPerson)) return;
-    const id = reminderId(date, deceasedId);
-    if (!this.wanted(id, date, event)) return;
-    const day = this.days.get(id);
-    if (day) day.events.push(event);
-    else this.days.set(id, { id, deceasedId, date, events: [event] });
-    if (this.days.size >= this.count * 2) this.trim();
+    const onDate = (this.byDateAndPerson[date] ??= new Map<string, RemindedDay>());
+    const day = onDate.get(deceasedId) ?? { id: reminderId(date, deceasedId), deceasedId, date, events: [] };
+    if (!this.wanted(day.id, date, event)) return;
+    day.events.push(event);
+    if (day.events.length > 1) return;
+    onDate.set(deceasedId, day);
+    this.days.push(day);
+    if (this.days.length >= this.count * 2) this.trim();
   }
 
-  inOrder(): RemindedDay[] {
-    this.trim();
-    return [...this.days.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
-  }
-
-  private trim(): void {
-    const ids = [...this.days.keys()].sort();
-    const last = this.days.get(ids[this.count - 1] ?? '');
-    if (!last) return;
-    this.horizon = last.date;
-    this.lastPerson = last.deceasedId;
-    this.serviceHorizon = addDays(last.date, LIMITS.leadDays);
-    for (const id of ids.slice(this.count)) this.days.delete(id);
+  /** Drops all but the nearest, and gives those in order. */
+  trim(): RemindedDay[] {
+    this.days = this.days.sort((a, b) => (a.id < b.id ? -1 : 1)).slice(0, this.count);
+    const last = this.days[this.count - 1];
+    if (last) {
+      this.horizon = last.date;
+      this.lastPerson = last.deceasedId;
+      this.serviceHorizon = addDays(last.date, LIMITS.leadDays);
+    }
+    return this.days;
   }
 }

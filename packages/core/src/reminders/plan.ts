@@ -56,7 +56,7 @@ export function nearestReminders(
   }
   if (settings.servicesOn) addServices(nearest, services, remembered, from);
 
-  const days = nearest.inOrder();
+  const days = nearest.trim();
   const firstDayLeftOut = days[LIMITS.pendingReminders]?.date;
   return days.slice(0, LIMITS.pendingReminders).map((day, index) => ({
     ...day,
