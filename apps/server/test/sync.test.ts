@@ -187,7 +187,7 @@ describe('the server’s own fields', () => {
 
     const emailSentAt = minutesAhead(0);
     await server.context.db.transaction((tx) =>
-      setEmailSentAt(tx, member.account.id, [service.id], new Date(emailSentAt)),
+      setEmailSentAt(tx, [{ accountId: member.account.id, serviceId: service.id, sentAt: new Date(emailSentAt) }]),
     );
     expect(await stored(member, 'services', cursor)).toMatchObject([{ emailSentAt, updatedAt: forged.updatedAt }]);
     await member.push({ services: [edited(forged, { emailSentAt: null, venue: 'Temple' })] });

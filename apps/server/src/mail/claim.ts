@@ -5,7 +5,7 @@ import type { Letter, Recipient } from './compose';
 import {
   dailyLimit,
   invitees,
-  mayLeave,
+  OWNER_MAY_SEND,
   reminderTimeOf,
   STANDING_COLUMNS,
   stillPlanned,
@@ -40,7 +40,7 @@ const DAY_MS = 86_400_000;
 
 /** Whether the ledger row `d` is this run's to take. A row that was tried during the run waits for the next one. */
 export const isDue = (runId: string, now: Date): SQL => sql`(
-  d.state = 'waiting' and d.run_id is null and d.at <= ${now} and ${mayLeave(now)}
+  d.state = 'waiting' and d.run_id is null and d.at <= ${now} and d.deadline > ${now} and ${sql.raw(OWNER_MAY_SEND)}
   and (d.tried_at is null or d.tried_at < (select started_at from mail_runs where id = ${runId})))`;
 
 /** Locks the accounts too, which keeps edits and other runs' counting out. It waits for no lock, so it cannot deadlock. */

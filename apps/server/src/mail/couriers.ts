@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
 import type { Parcel } from './claim';
 import { composeLetter, type Company, type Letter, type Recipient } from './compose';
 import type { LedgerWriter } from './ledger-writer';
@@ -14,14 +15,12 @@ const SECONDS_IN_HAND = 5;
 export class Couriers {
   /** Why the relay takes nothing, once every connection has been refused. */
   fault?: RelayFault;
-  /** An error of our own, which ends the run. */
-  failure?: Error;
   /** How many parcels to claim at a time: enough to keep every connection busy, and leave the rest to other workers. */
   readonly batchSize: number;
   private readonly connections: number;
   private readonly queue: Parcel[] = [];
   private readonly idle: RelayLink[] = [];
-  private readonly composed = new WeakMap<Letter, Promise<(to: Recipient) => string>>();
+  private readonly composed = new WeakMap<Letter, Promise<((to: Recipient) => string) | void>>();
   private readonly progress = new EventEmitter();
   // One connection goes first, so that a wrong login is tried once and does not lock the relay's account.
   private allowed = 1;
@@ -33,6 +32,7 @@ export class Couriers {
     private readonly smtp: SmtpOptions,
     private readonly company: Company,
     private readonly ledger: LedgerWriter,
+    private readonly log: Logger,
   ) {
     this.connections = smtp.maxConnections ?? DEFAULT_CONNECTIONS;
     const paced = Math.ceil((smtp.rateLimit ?? Infinity) * SECONDS_IN_HAND);
@@ -85,8 +85,7 @@ export class Couriers {
   private setBack(parcel: Parcel, error: Error): void {
     this.queue.unshift(parcel);
     this.allowed -= 1;
-    if (!(error instanceof RelayFault)) this.failure ??= error;
-    else if (this.allowed === 0) this.fault = error;
+    if (this.allowed === 0) this.fault = error instanceof RelayFault ? error : new RelayFault(error);
   }
 
   private async link(): Promise<RelayLink> {
@@ -107,11 +106,21 @@ export class Couriers {
     await sleep(slot - now);
   }
 
-  private async carry(parcel: Parcel): Promise<void> {
+  private async messageFor(parcel: Parcel): Promise<string | undefined> {
     const { letter } = parcel;
-    const composing = this.composed.get(letter) ?? composeLetter(this.company, letter, new Date());
+    const composing =
+      this.composed.get(letter) ??
+      composeLetter(this.company, letter, new Date()).catch((err: Error) =>
+        this.log.error({ err }, 'mail not composed'),
+      );
     this.composed.set(letter, composing);
-    const message = (await composing)(parcel);
+    return (await composing)?.(parcel);
+  }
+
+  private async carry(parcel: Parcel): Promise<void> {
+    const message = await this.messageFor(parcel);
+    // It fails alone, and does not stand in front of everyone else's mail.
+    if (!message) return this.ledger.record(parcel, { state: 'failed', cause: 'message_refused' });
     const link = await this.link();
     if (this.smtp.rateLimit) await this.waitForSlot(this.smtp.rateLimit);
     const outcome = await link.send(this.company.address, parcel.address, message, () => this.ledger.handOver(parcel));

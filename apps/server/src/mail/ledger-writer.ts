@@ -1,10 +1,9 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { DeliveryCause } from '@memorial/core';
-import { sql } from 'drizzle-orm';
-import type { Database } from '../db/database';
+import type { ServerContext } from '../context';
 import type { Parcel } from './claim';
 import type { Outcome } from './relay-link';
-import { mayLeave } from './standing';
+import { OWNER_MAY_SEND } from './standing';
 
 interface Entry {
   parcel: Parcel;
@@ -22,6 +21,36 @@ const DATABASE_PAUSE_MS = 500;
 const DATABASE_PATIENCE_MS = 60_000;
 
 /**
+ * Takes the entries, the run's id and the time. A row that an upload has locked is reported as busy and not waited
+ * for, so one account neither stalls the others nor deadlocks with them. The relay's answer also corrects a row that
+ * was marked unconfirmed while this run seemed dead.
+ */
+const WRITE = `
+  with asked as (
+    select *, (select true from mail_deliveries where id = a.id for no key update skip locked) as free
+    from json_to_recordset($1) as a (place int, id uuid, claim int, state text, cause text)
+  ), written as (
+    update mail_deliveries d set
+      state = a.state,
+      run_id = case when a.state = 'sending' then d.run_id end,
+      cause = case when a.state in ('sending', 'waiting') then coalesce(a.cause, d.cause) else a.cause end,
+      attempts = d.attempts + (a.cause is not null)::int,
+      tried_at = case when a.cause is null then d.tried_at else now() end,
+      unreported = a.state = 'sent' and d.kind = 'invitation',
+      at = case
+        when a.state not in ('sending', 'waiting') then $3::timestamptz
+        when a.cause is null then d.at
+        else least(d.deadline, greatest(d.at,
+          $3 + make_interval(mins => (array[${BACK_OFF.join()}])[least(d.attempts + 1, ${BACK_OFF.length})]))) end
+    from asked a
+    where d.id = any(array(select id from asked where free)) and a.free and (d.id, d.claim) = (a.id, a.claim) and case
+      when a.state = 'sending' then d.run_id = $2 and d.state = 'waiting' and d.deadline > $3 and ${OWNER_MAY_SEND}
+      else d.run_id = $2 or d.state = 'unconfirmed' and a.state <> 'waiting' end
+    returning a.place)
+  select array(select place from written) as written,
+    array(select place from asked a where free is null and (select true from mail_deliveries where id = a.id)) as busy`;
+
+/**
  * Commits hand-overs and outcomes. Whatever gathers during one commit shares the next, so a busy run pays for far
  * fewer commits than messages.
  */
@@ -33,7 +62,7 @@ export class LedgerWriter {
   private writing?: Promise<void>;
 
   constructor(
-    private readonly db: Database,
+    private readonly context: ServerContext,
     private readonly runId: string,
     private readonly now: () => Date,
   ) {}
@@ -82,41 +111,14 @@ export class LedgerWriter {
     this.writing = undefined;
   }
 
-  /**
-   * A row that an upload has locked is reported as busy and not waited for, so one account neither stalls the others
-   * nor deadlocks with them. An outcome also corrects a row that was marked unconfirmed while this run seemed dead.
-   */
   private async write(entries: Entry[]): Promise<Result[]> {
-    const now = this.now();
     const asked = entries.map(({ parcel: { id, claim }, state, cause }, place) => ({ place, id, claim, state, cause }));
-    const ids = sql.param(asked.map(({ id }) => id));
-    const { rows } = await this.db.execute<{ written: number[]; busy: number[] }>(sql`
-      with asked as (
-        select * from json_to_recordset(${JSON.stringify(asked)}) as a (place int, id uuid, claim int, state text, cause text)
-      ), free as (
-        select array(select id from mail_deliveries where id = any(${ids}) for no key update skip locked) as ids
-      ), written as (
-        update mail_deliveries d set
-          state = a.state,
-          run_id = case when a.state = 'sending' then d.run_id end,
-          cause = case when a.state in ('sending', 'waiting') then coalesce(a.cause, d.cause) else a.cause end,
-          attempts = d.attempts + (a.cause is not null)::int,
-          tried_at = case when a.cause is null then d.tried_at else now() end,
-          unreported = a.state = 'sent' and d.revision = 0,
-          at = case
-            when a.state not in ('sending', 'waiting') then ${now}
-            when a.cause is null then d.at
-            else least(d.deadline, greatest(d.at, ${now}::timestamptz
-              + make_interval(mins => (${sql.param(BACK_OFF)}::int[])[least(d.attempts + 1, ${BACK_OFF.length})]))) end
-        from asked a
-        where d.id = any((select ids from free)::uuid[]) and (d.id, d.claim) = (a.id, a.claim) and case
-          when a.state = 'sending' then d.run_id = ${this.runId} and d.state = 'waiting' and ${mayLeave(now)}
-          else d.run_id = ${this.runId} or d.state = 'unconfirmed' and a.state <> 'waiting' end
-        returning a.place)
-      select array(select place from written) as written, array(
-        select place from asked a
-        where case when a.id = any(free.ids) then false else (select true from mail_deliveries where id = a.id) end) as busy
-      from free`);
+    const { rows } = await this.context.pool.query<{ written: number[]; busy: number[] }>({
+      // Planning would cost more than running. The embedded database keeps a statement's name after its connection ends.
+      name: this.context.config.databaseUrl && 'write-mail-ledger',
+      text: WRITE,
+      values: [JSON.stringify(asked), this.runId, this.now()],
+    });
     const results = entries.map((): Result => 'refused');
     for (const place of rows[0]?.written ?? []) results[place] = 'written';
     for (const place of rows[0]?.busy ?? []) results[place] = 'busy';

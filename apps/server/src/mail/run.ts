@@ -39,14 +39,15 @@ async function workRemains(db: Database, runId: string, now: Date): Promise<'due
 
 /** Sends until nothing is due. Any number of runs may overlap, in any number of processes. */
 export async function runMail(
-  { db, config }: Pick<ServerContext, 'db' | 'config'>,
+  context: ServerContext,
   { at, shouldStop = () => false }: RunOptions = {},
 ): Promise<RunSummary> {
+  const { db, config } = context;
   const now = (): Date => at ?? new Date();
   const smtp = smtpOptions(config.smtpUrl, config.production);
   const run = await openRun(db);
-  const ledger = new LedgerWriter(db, run.id, now);
-  const couriers = new Couriers(smtp, companyOf(config.mailFrom, config.publicUrl), ledger);
+  const ledger = new LedgerWriter(context, run.id, now);
+  const couriers = new Couriers(smtp, companyOf(config.mailFrom, config.publicUrl), ledger, context.log);
   let reportedAt = Date.now();
 
   /** False when nothing is left to do. */
@@ -73,7 +74,7 @@ export async function runMail(
   try {
     await recoverClaims(db, now());
     await releaseOverflow(db, now());
-    while (!shouldStop() && !couriers.fault && !couriers.failure && !ledger.failure && (await step()));
+    while (!shouldStop() && !couriers.fault && !ledger.failure && (await step()));
   } finally {
     await couriers.close();
     await ledger.flushed();
@@ -84,8 +85,7 @@ export async function runMail(
   if (couriers.fault) await markRelayUnavailable(db, run.id, now());
   await reportSent(db);
   await eraseSpentNotices(db, now());
-  const failure = couriers.failure ?? ledger.failure;
-  if (failure) throw failure;
+  if (ledger.failure) throw ledger.failure;
   const { waiting, ...settled } = ledger.tally;
   return { ...settled, retrying: waiting, relayFault: couriers.fault?.message };
 }

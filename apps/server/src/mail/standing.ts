@@ -46,10 +46,10 @@ export const stoppedAddressesOf = (accountId: SQL): SQL =>
 
 export const dailyLimit = (confirmed: boolean): number => DAILY_MAIL_LIMITS[confirmed ? 'confirmed' : 'unconfirmed'];
 
-/** Whether the ledger row `d` may leave now: in time, from a member who is signed in somewhere and not suspended. */
-export const mayLeave = (now: Date): SQL => sql`(d.deadline > ${now} and (
-  select m.status = 'active' and exists (select from sessions where account_id = m.account_id)
-  from members m where m.account_id = d.account_id))`;
+/** Whether the owner of the ledger row `d` is signed in on some phone, and not suspended. */
+export const OWNER_MAY_SEND = `(
+  select m.status = 'active' and (select true from sessions where account_id = m.account_id limit 1)
+  from members m where m.account_id = d.account_id)`;
 
 /** Takes back rows that are not to be sent. One whose earlier copy may have arrived stays, so it is never sent anew. */
 export async function withdraw(tx: Database, ids: string[]): Promise<void> {

@@ -71,7 +71,10 @@ export async function reportSent(db: Database): Promise<void> {
           returning account_id, service_id, at)
         select account_id as "accountId", service_id as "serviceId", to_json(max(at)) as "sentAt"
         from reported group by 1, 2`);
-      for (const row of rows) await setEmailSentAt(tx, row.accountId, [row.serviceId], new Date(row.sentAt));
+      await setEmailSentAt(
+        tx,
+        rows.map((row) => ({ ...row, sentAt: new Date(row.sentAt) })),
+      );
       return locked.length === ACCOUNTS_AT_A_TIME;
     });
   }

@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import type { RecordKind, SyncedRecord } from '@memorial/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { lockAccount } from '../accounts/lock';
 import type { Database } from '../db/database';
-import { readHead, type Head } from './cursor';
+import type { Head } from './cursor';
 import { records, syncMarks } from './tables';
 
 export interface StoredRecord {
@@ -11,6 +10,8 @@ export interface StoredRecord {
   record: SyncedRecord;
   futureStamp?: string | null;
 }
+
+const newMark = (): string => randomBytes(8).toString('hex');
 
 export function readRecords(db: Database, accountId: string, ...conditions: SQL[]): Promise<StoredRecord[]> {
   return db
@@ -32,25 +33,29 @@ export async function writeRecords(tx: Database, accountId: string, head: Head, 
     on conflict (account_id, kind, id) do update
     set seq = excluded.seq, updated_at = excluded.updated_at, deleted = excluded.deleted, data = excluded.data,
         future_stamp = excluded.future_stamp`);
-  const next = { seq: head.seq + rows.length, mark: randomBytes(8).toString('hex') };
+  const next = { seq: head.seq + rows.length, mark: newMark() };
   await tx.insert(syncMarks).values({ accountId, ...next });
   return next;
 }
 
-/** Tells the phones that services were mailed. `updatedAt` stays, so that no edit on a phone loses to this. */
+/**
+ * Tells the phones that services were mailed, for a morning's accounts in one statement. `updatedAt` stays, so that
+ * no edit on a phone loses to this. The caller holds the accounts' locks.
+ */
 export async function setEmailSentAt(
   tx: Database,
-  accountId: string,
-  serviceIds: string[],
-  sentAt: Date,
+  mailed: { accountId: string; serviceId: string; sentAt: Date }[],
 ): Promise<void> {
-  await lockAccount(tx, accountId);
-  const unmarked = await readRecords(
-    tx,
-    accountId,
-    eq(records.kind, 'services'),
-    sql`${records.id} = any(${sql.param(serviceIds)}) and not ${records.deleted} and ${records.data} ->> 'emailSentAt' is null`,
-  );
-  const marked = unmarked.map((row) => ({ ...row, record: { ...row.record, emailSentAt: sentAt.toISOString() } }));
-  await writeRecords(tx, accountId, await readHead(tx, accountId), marked);
+  await tx.execute(sql`
+    with unmarked as (
+      select m.*, (select max(seq) from sync_marks where account_id = "accountId")
+        + row_number() over (partition by "accountId") as next_seq
+      from json_to_recordset(${JSON.stringify(mailed)}) as m ("accountId" uuid, "serviceId" text, "sentAt" text)
+      where (select not deleted and data ->> 'emailSentAt' is null from records
+             where (account_id, kind, id) = ("accountId", 'services', "serviceId"))
+    ), marked as (
+      update records set seq = next_seq, data = data || jsonb_build_object('emailSentAt', "sentAt")
+      from unmarked where (account_id, kind, id) = ("accountId", 'services', "serviceId"))
+    insert into sync_marks (account_id, seq, mark)
+    select "accountId", max(next_seq), ${newMark()} from unmarked group by 1`);
 }

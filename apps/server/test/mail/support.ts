@@ -43,7 +43,7 @@ export function mailRig() {
     sink: undefined as unknown as SmtpSink,
     family: (count?: number, fields?: Partial<MemorialService>) => aFamily(rig.server, count, fields),
     run: (at = DUE, smtpUrl = rig.sink.url) =>
-      runMail({ db: rig.server.context.db, config: { ...rig.server.context.config, smtpUrl } }, { at }),
+      runMail({ ...rig.server.context, config: { ...rig.server.context.config, smtpUrl } }, { at }),
     recipients: () => rig.sink.messages.map(({ recipient }) => recipient).sort(),
     /** Holds the relay at one step until `release`. */
     stall(at: string) {

@@ -1,0 +1,24 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+
+const SCRIPT = fileURLToPath(new URL('../apps/server/src/mail/run-once.ts', import.meta.url));
+
+export interface MailProcess {
+  child: ChildProcess;
+  ended: Promise<{ code: number | null; output: string }>;
+}
+
+/** What `npm run mail:run` runs, as a single process that a signal reaches directly. */
+export function startMailRun(settings: Record<string, string | undefined>, ...args: string[]): MailProcess {
+  const env = { ...process.env, DATABASE_URL: undefined, ...settings };
+  const child = spawn(process.execPath, ['--import', 'tsx', SCRIPT, ...args], {
+    env,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const ended = Promise.all([once(child, 'close'), text(child.stdout), text(child.stderr)]).then(
+    ([[code], out, errors]) => ({ code, output: out + errors }),
+  );
+  return { child, ended };
+}
