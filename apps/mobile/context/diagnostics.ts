@@ -3,8 +3,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { osVersion } from 'expo-device';
 import { AppState, Platform } from 'react-native';
-import { VERSION_NUMBER, type FaultReport } from '@memorial/core';
-import { navigationRef } from '@/app/routes';
+import { VERSION_NUMBER, type FaultReport, type ScreenName } from '@memorial/core';
+import { navigationRef, type StackParams, type TabName } from '@/app/routes';
 import { createReporter } from '@/data/diagnostics/reporter';
 import { catchCrashes } from '@/device/crash-hooks';
 import { reportFile } from '@/device/report-file';
@@ -25,7 +25,10 @@ export const reporter = createReporter({
 });
 
 export function noteScreen(): void {
-  if (navigationRef.isReady()) reporter.noteScreen(navigationRef.getCurrentRoute()?.name);
+  if (!navigationRef.isReady()) return;
+  // A type error here means that a new screen is missing from SCREEN_NAMES.
+  const name: ScreenName | 'Tabs' = navigationRef.getCurrentRoute()?.name as keyof StackParams | TabName;
+  reporter.noteScreen(name);
 }
 
 /** Not one of the features: it starts before them, and goes on when the records or the screens have failed. */

@@ -104,7 +104,7 @@ async function launch(device: ReturnType<typeof newDevice>) {
   });
   await store.open();
   await editor.finishRemovals();
-  return { life, faults, store, editor, session, account, engine: sync };
+  return { life, faults, store, editor, photos, session, account, engine: sync };
 }
 
 export async function newPhone(url: string) {
