@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { registerTaskAsync } from 'expo-background-task';
 import { startActivityAsync } from 'expo-intent-launcher';
@@ -84,9 +84,8 @@ describe('a reminder', () => {
     await backgroundTask({});
     tapNotification(pendingInOrder()[0]);
     render(<Root />);
-    await waitFor(() =>
-      expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'DeceasedDetail', params: { deceasedId } }),
-    );
+    await screen.findByRole('button', { name: 'Add a service' });
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'DeceasedDetail', params: { deceasedId } });
 
     screen.unmount();
     await launchApp();
