@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
 import { resetCamera } from './camera';
+import { resetCameraRoll } from './camera-roll';
 import { resetNotifications } from './notifications';
 import { resetKeychain } from './secure-store';
 import { resetServer } from './server';
@@ -9,6 +10,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-image-picker', () => require('./camera-roll').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./camera-roll').imageManipulator);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-crypto', () => ({
@@ -52,4 +55,5 @@ beforeEach(async () => {
   resetKeychain();
   resetNotifications();
   resetCamera();
+  resetCameraRoll();
 });
