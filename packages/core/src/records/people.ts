@@ -1,4 +1,4 @@
-import { nextEvent, type CalendarDate, type MemorialEvent } from '../calendar';
+import { addMonths, nextEvent, type CalendarDate, type MemorialEvent } from '../calendar';
 import type { Deceased, MemorialService } from './schemas';
 
 const KATAKANA_OFFSET = 0x60;
@@ -33,7 +33,11 @@ export function byNextEvent(
   today: CalendarDate,
 ): PersonWithNextEvent[] {
   const own = new Map(people.map(({ id }) => [id, [] as MemorialService[]]));
-  for (const service of services) own.get(service.deceasedId)?.push(service);
+  // Every month holds a memorial day, so a service further off is never the next event.
+  const horizon = addMonths(today, 2);
+  for (const service of services) {
+    if (service.date >= today && service.date <= horizon) own.get(service.deceasedId)?.push(service);
+  }
   const rank = ({ person, next }: PersonWithNextEvent): string =>
     next.date + (person.reading || person.name) + person.id;
   return people
