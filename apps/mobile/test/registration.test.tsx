@@ -6,7 +6,7 @@ import { localClock, photoIdOf, photoUrlOf } from '@memorial/core';
 import { editor, newId, store } from '@/context/records';
 import { sweepPhotos } from '@/data/photos/sweep';
 import { photoFiles } from '@/device/photo-files';
-import { goTo, launchApp, stored, tap, type } from './support/app';
+import { launchApp, stored, tap, type } from './support/app';
 import { cameraRoll } from './support/camera-roll';
 import {
   fillInPerson,

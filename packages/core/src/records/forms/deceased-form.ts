@@ -8,7 +8,7 @@ import { optionalText } from './form-fields';
 
 const WORDING = {
   en: { future: 'The death date cannot be in the future.', order: 'The birthday must be before the death date.' },
-  ja: { future: '命日に未来の日付は入力できません。', order: '生年月日は、命日より前の日付を入力してください。' },
+  ja: { future: '命日に未来の日付は入力できません。', order: '命日より前の日付を入力してください。' },
 };
 
 type TypedField = 'name' | 'reading' | 'posthumousName' | 'birthDate' | 'deathDate' | 'notes';
