@@ -1,4 +1,4 @@
-import type { SyncedRecord } from '@memorial/core';
+import { DEFAULT_SETTINGS, type SyncedRecord } from '@memorial/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import type { RecordChange } from '../sync/accept';
@@ -11,8 +11,8 @@ import { deliveries, type LedgerRow } from './tables';
 
 const GONE: Standing = { service: null, person: null, entries: [] };
 
-const reminderTimeIn = (record?: SyncedRecord): string | undefined =>
-  record && 'reminderTime' in record ? record.reminderTime : undefined;
+const reminderTimeIn = (record?: SyncedRecord): string =>
+  record && 'reminderTime' in record ? record.reminderTime : DEFAULT_SETTINGS.reminderTime;
 
 function scopeOf(changes: RecordChange[]): { services: Set<string>; people: Set<string>; everything: boolean } {
   const scope = { services: new Set<string>(), people: new Set<string>(), everything: false };
