@@ -1,5 +1,5 @@
 import type { SessionAnswer } from '@memorial/core';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { randomToken, sha256 } from '../secrets';
 import { readProfile } from './profile';
@@ -17,21 +17,14 @@ export async function answerSignIn(db: Database, accountId: string, phoneName?: 
   return { token, ...(await readProfile(db, accountId)) };
 }
 
+/** Also notes the visit, once an hour. A crash may lose that note, so the request does not wait for the disk. */
 export async function findSession(db: Database, token: string): Promise<Session | undefined> {
-  const [found] = await db
-    .select({
-      id: sessions.id,
-      accountId: sessions.accountId,
-      seenLately: sql<boolean>`${sessions.lastSeenAt} > now() - interval '1 hour'`,
-    })
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sha256(token)));
-  if (!found) return undefined;
-  const { seenLately, ...session } = found;
-  if (!seenLately)
-    await db
-      .update(sessions)
-      .set({ lastSeenAt: sql`now()` })
-      .where(eq(sessions.id, session.id));
-  return session;
+  const { rows } = await db.execute<{ id: string; accountId: string }>(sql`
+    with found as (select id, account_id, last_seen_at from sessions where token_hash = ${sha256(token)}),
+    noted as (
+      update sessions set last_seen_at = now()
+      where id = (select id from found where last_seen_at < now() - interval '1 hour')
+      returning set_config('synchronous_commit', 'off', true))
+    select id, account_id as "accountId" from found`);
+  return rows[0];
 }
