@@ -270,14 +270,17 @@ it.each([
   await tap('Enter manually');
   expect(navigationRef.getCurrentRoute().name).toBe('DeceasedForm');
   await tap('Back');
+  expect(navigationRef.getCurrentRoute().name).toBe(params?.screen ?? 'Home');
 
+  await goTo(name, params);
   await tap('Open Settings');
+  const { timesAsked } = camera;
   expect(opener).toHaveBeenCalledTimes(1);
   await moveApp('background');
   camera.granted = true;
   await moveApp('active');
   await waitFor(() => expect(camera.view).toBeDefined());
-  expect(camera.timesAsked).toBe(1);
+  expect(camera.timesAsked).toBe(timesAsked);
 });
 
 describe('the magnifier', () => {

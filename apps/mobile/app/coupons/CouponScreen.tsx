@@ -30,7 +30,7 @@ function CouponDetail({ coupon }: { coupon: ListedCoupon }): ReactElement {
           <Words type="small" tone="secondary" center>
             {t('coupons.code')}
           </Words>
-          <Words type="title" tone={grey} center selectable>
+          <Words type="heading" tone={grey} center selectable>
             {coupon.code}
           </Words>
         </View>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -30,6 +30,10 @@ export function CameraScreen({ title, children }: Props): ReactElement {
     setFailed(true);
   }
 
+  // The scanner has done its job then, and Back from the form should not return to it.
+  const open = useRoute().name === 'QrScan' ? StackActions.replace : StackActions.push;
+  const enterManually = (): void => navigation.dispatch(open('DeceasedForm'));
+
   function content(): ReactNode {
     if (access === 'asking') return <Spinner />;
     if (access === 'granted' && !failed) return inView && children(onMountError);
@@ -41,11 +45,7 @@ export function CameraScreen({ title, children }: Props): ReactElement {
         ) : (
           <PillButton label={t('common.retry')} onPress={() => setFailed(false)} />
         )}
-        <PillButton
-          look="outline"
-          label={t('camera.enterManually')}
-          onPress={() => navigation.navigate('DeceasedForm')}
-        />
+        <PillButton look="outline" label={t('camera.enterManually')} onPress={enterManually} />
       </EmptyState>
     );
   }

@@ -22,7 +22,7 @@ export const qr = defineText(
     },
   },
   {
-    title: 'QRコードを読み取る',
+    title: 'QR読み取り',
     aim: '葬儀社からお渡ししたQRコードを、枠の中に写してください。',
     capture: '読み取る',
     noCode: { title: 'QRコードが見つかりません', message: '明るい場所で、端末を近づけて動かさずにお試しください。' },

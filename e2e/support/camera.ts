@@ -1,0 +1,38 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { CHROMIUM_LAUNCH } from './chromium';
+import { test as base } from './test';
+
+const [WIDTH, HEIGHT] = [640, 480];
+const NO_COLOUR = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+
+/** One grey frame of video, which Chromium repeats. It reads the file each time a page opens the camera. */
+async function writeVideo(file: string, picture: string | Buffer): Promise<void> {
+  const light = await sharp(picture)
+    .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white' })
+    .flatten({ background: 'white' })
+    .greyscale()
+    .raw()
+    .toBuffer();
+  const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420\nFRAME\n`);
+  writeFileSync(file, Buffer.concat([header, light, NO_COLOUR]));
+}
+
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern */
+export const test = base.extend<{ showToCamera(picture: string | Buffer): Promise<void> }, { videoFile: string }>({
+  videoFile: [
+    async ({}, use) => {
+      const folder = mkdtempSync(join(tmpdir(), 'memorial-camera-'));
+      const file = join(folder, 'view.y4m');
+      await writeVideo(file, Buffer.from('<svg width="4" height="3"/>'));
+      await use(file);
+      rmSync(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  launchOptions: ({ videoFile }, use) =>
+    use({ ...CHROMIUM_LAUNCH, args: [...CHROMIUM_LAUNCH.args, `--use-file-for-fake-video-capture=${videoFile}`] }),
+  showToCamera: ({ videoFile }, use) => use((picture) => writeVideo(videoFile, picture)),
+});
