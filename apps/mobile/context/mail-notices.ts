@@ -11,7 +11,7 @@ import { i18n } from './translation';
 function describeChange(change: ServiceChange): string {
   const { kind, person, service } = noticeRequest(change);
   const { language } = currentSettings();
-  const day = [formatDay(service.date, language, service.time), service.venue].filter(Boolean).join(' / ');
+  const day = [formatDay(service.date, language, service.time), service.venue].filter(Boolean).join('\n');
   return i18n.t(`mail.change.${kind}`, { name: person.name, title: serviceTitle(service, language), day });
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, type AnimatedStyle } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import type { Point, Size } from '@memorial/core/tree-layout';
 
 const SMALLEST = 0.2;
 const LARGEST = 2;
+const CLICK_AFTER_DRAG_MS = 200;
 
 /** Along one axis: content that fits is centred, and other content cannot be dragged out of sight. */
 function keptInView(offset: number, content: number, frame: number): number {
@@ -18,11 +19,14 @@ interface PanZoom {
   /** For content whose transform origin is its top left corner. */
   style: AnimatedStyle<ViewStyle>;
   zoomBy(factor: number): void;
+  /** A browser ends a drag with a click on whatever was dragged, which is not a tap. */
+  justDragged(): boolean;
 }
 
 /** Drag and pinch `content` inside `frame`. The point `focus` of the content is brought to the middle when it changes. */
 export function usePanZoom(content: Size, frame: Size, focus: Point): PanZoom {
   const view = useSharedValue({ x: 0, y: 0, scale: 1 });
+  const draggedAt = useSharedValue(0);
   // Only plain numbers cross to the UI thread.
   const { width, height } = content;
   const { width: frameWidth, height: frameHeight } = frame;
@@ -35,7 +39,8 @@ export function usePanZoom(content: Size, frame: Size, focus: Point): PanZoom {
   function zoomAround(aroundX: number, aroundY: number, factor: number): void {
     'worklet';
     const { x, y, scale } = view.get();
-    const next = Math.min(LARGEST, Math.max(SMALLEST, scale * factor));
+    const showingAll = Math.min(scale, 1, frameWidth / width, frameHeight / height);
+    const next = Math.min(LARGEST, Math.max(SMALLEST, showingAll, scale * factor));
     place(aroundX - ((aroundX - x) * next) / scale, aroundY - ((aroundY - y) * next) / scale, next);
   }
 
@@ -51,7 +56,9 @@ export function usePanZoom(content: Size, frame: Size, focus: Point): PanZoom {
     .onChange(({ changeX, changeY }) => {
       const { x, y, scale } = view.get();
       place(x + changeX, y + changeY, scale);
-    });
+    })
+    // eslint-disable-next-line react-hooks/purity -- this runs when a drag ends, not while rendering
+    .onEnd(() => draggedAt.set(Date.now()));
   const pinch = Gesture.Pinch()
     .withTestId('pinch')
     .onChange(({ focalX, focalY, scaleChange }) => zoomAround(focalX, focalY, scaleChange));
@@ -65,5 +72,6 @@ export function usePanZoom(content: Size, frame: Size, focus: Point): PanZoom {
     gesture: Gesture.Simultaneous(pan, pinch),
     style,
     zoomBy: (factor) => zoomAround(frameWidth / 2, frameHeight / 2, factor),
+    justDragged: useCallback(() => Math.abs(Date.now() - draggedAt.get()) < CLICK_AFTER_DRAG_MS, [draggedAt]),
   };
 }

@@ -20,9 +20,9 @@ export function useCardSize(): Size {
   return { width: Math.round(124 * scale), height: Math.round(120 + 48 * scale) };
 }
 
-type Props = Point & Size & { member: TreeMember };
+type Props = Point & Size & { member: TreeMember; justDragged(): boolean };
 
-export const MemberCard = memo(function MemberCard({ member, x, y, width, height }: Props): ReactElement {
+export const MemberCard = memo(function MemberCard({ member, x, y, width, height, justDragged }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const person = useRecord('deceased', member.deceasedId);
@@ -37,7 +37,7 @@ export const MemberCard = memo(function MemberCard({ member, x, y, width, height
     >
       <Tappable
         aria-label={member.name}
-        onPress={() => navigation.navigate('MemberForm', { memberId: member.id })}
+        onPress={() => justDragged() || navigation.navigate('MemberForm', { memberId: member.id })}
         style={tw`flex-1 items-center justify-center gap-1 px-1.5`}
       >
         <Portrait name={member.name} photoUrl={member.photoUrl ?? person?.photoUrl} size={56} />
@@ -47,7 +47,7 @@ export const MemberCard = memo(function MemberCard({ member, x, y, width, height
       </Tappable>
       <Tappable
         aria-label={t('tree.relativeOf', { name: member.name })}
-        onPress={add}
+        onPress={() => justDragged() || add()}
         style={tw`flex-row items-center justify-center gap-1 border-t border-rule`}
       >
         <Icon name="plus" size={18} color="link" />

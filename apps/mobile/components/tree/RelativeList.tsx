@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { relativeIn } from '@memorial/core';
+import { RELATIONS, relativeIn } from '@memorial/core';
 import { RoundButton } from '@/components/button/RoundButton';
 import { Section } from '@/components/layout/Section';
 import { Words } from '@/components/text/Words';
@@ -20,6 +20,7 @@ export function RelativeList({ memberId }: { memberId: string }): ReactElement |
     const name = members.find(({ id }) => id === relative?.id)?.name;
     return relative ? { linkId: link.id, relation: relative.relation, name } : [];
   });
+  relatives.sort((a, b) => RELATIONS.indexOf(a.relation) - RELATIONS.indexOf(b.relation));
   const [unlink] = useAction(async (linkId: string, title: string) => {
     const question = { title, message: t('tree.unlinkMessage'), confirm: t('tree.unlink'), destructive: true };
     if (await confirm(question)) await editor.remove('treeLinks', linkId);

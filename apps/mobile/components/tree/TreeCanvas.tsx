@@ -30,7 +30,7 @@ export function TreeCanvas({ members, links }: { members: TreeMember[]; links: T
   const tree = useMemo(() => layOutTree(members, links, { width, height }), [members, links, width, height]);
   const latest = tree.cards.reduce((a, b) => (b.member.updatedAt > a.member.updatedAt ? b : a));
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
-  const { gesture, style, zoomBy } = usePanZoom(tree, frame, latest);
+  const { gesture, style, zoomBy, justDragged } = usePanZoom(tree, frame, latest);
 
   return (
     <GestureHandlerRootView style={tw`flex-1 gap-2`}>
@@ -51,7 +51,7 @@ export function TreeCanvas({ members, links }: { members: TreeMember[]; links: T
               <Stroke key={index} {...line} />
             ))}
             {tree.cards.map((card) => (
-              <MemberCard key={card.member.id} {...card} width={width} height={height} />
+              <MemberCard key={card.member.id} {...card} {...{ width, height, justDragged }} />
             ))}
           </Animated.View>
         </View>

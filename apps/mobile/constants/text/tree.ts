@@ -77,7 +77,7 @@ export const tree = defineText(
       full: '家系図に登録できるのは{{members}}人までです。',
     },
     excess: {
-      title: '家系図の整理が必要です',
+      title: '整理が必要です',
       message: '2台の端末で同時に編集されました。',
       link: '{{from}}さん（{{role}}）のつながりは表示していません。',
       members: '{{count}}人分を削除してください。',

@@ -8,6 +8,7 @@ import { parentsByChild, relativeIn, type Kinship } from './links';
 export type { Line, Point, Size };
 
 const HOUSEHOLD_GAP = 36;
+const SIDE_MARGIN = 16;
 
 type Member = Pick<TreeMember, 'id' | 'birthDate'>;
 
@@ -41,9 +42,13 @@ export function layOutTree<Placed extends Member>(
   const parents = parentsByChild(links);
   const step = card.width + SPOUSE_GAP;
 
-  const graph = new Graph().setGraph({ nodesep: HOUSEHOLD_GAP, ranksep: ROW_GAP, marginx: ROW_GAP, marginy: ROW_GAP });
+  const graph = new Graph().setGraph({ nodesep: HOUSEHOLD_GAP, ranksep: ROW_GAP, marginy: ROW_GAP });
   rows.forEach((row, index) => graph.setNode(`box${index}`, { ...card, width: row.length * step - SPOUSE_GAP }));
-  for (const id of ids) {
+  // Half-brothers and half-sisters are grouped under their own parents.
+  const seats = new Map(rows.flatMap((row) => row.map((id, seat) => [id, seat])));
+  const parentsSeat = (id: string): number =>
+    (parents.get(id) ?? []).reduce((mean, parentId, _, all) => mean + (seats.get(parentId) ?? 0) / all.length, 0);
+  for (const id of [...ids].sort((a, b) => parentsSeat(a) - parentsSeat(b))) {
     for (const parentId of parents.get(id) ?? []) {
       if (boxOf(parentId) !== boxOf(id)) graph.setEdge(boxOf(parentId), boxOf(id), {});
     }
@@ -71,11 +76,16 @@ export function layOutTree<Placed extends Member>(
     return graph.edge(boxOf(parentId), boxOf(childId)).points[2].x;
   }
 
-  const { width, height } = graph.graph();
+  const lines = treeLines(links, { card, centre, passage });
+  const cards = members.map((member) => ({ member, ...centre(member.id) })).sort((a, b) => a.y - b.y || a.x - b.x);
+  // dagre measures only the boxes, and a line may pass outside them.
+  const xs = [...cards.flatMap(({ x }) => [x - card.width / 2, x + card.width / 2]), ...lines.map(({ x }) => x)];
+  const left = Math.min(...xs) - SIDE_MARGIN;
+  const shifted = <Item extends Point>(item: Item): Item => ({ ...item, x: item.x - left });
   return {
-    width,
-    height,
-    cards: members.map((member) => ({ member, ...centre(member.id) })).sort((a, b) => a.y - b.y || a.x - b.x),
-    lines: treeLines(links, { card, centre, passage }),
+    width: Math.max(...xs) + SIDE_MARGIN - left,
+    height: graph.graph().height,
+    cards: cards.map(shifted),
+    lines: lines.map(shifted),
   };
 }
