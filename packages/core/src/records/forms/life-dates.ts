@@ -10,7 +10,7 @@ export const LIFE_DATE_WORDING = {
   ja: {
     futureBirth: '生年月日に未来の日付は入力できません。',
     futureDeath: '命日に未来の日付は入力できません。',
-    order: '生年月日は、命日より前の日付を入力してください。',
+    order: '命日より前の日付を入力してください。',
   },
 };
 
