@@ -55,16 +55,23 @@ describe('joining and signing in', () => {
     await expect(phone.account.join({ ...details, password: 'another password' })).rejects.toThrow('email_taken');
     await phone.account.join(details);
     expect(phone.profile().account.email).toBe(details.email);
+    // A sign-in that no phone holds would keep the e-mails going after the last sign-out.
+    expect(await countOf('sessions', phone.profile().account.id)).toBe(1);
   });
 
-  test('a forgotten password is reset by the mailed code, and the old phone keeps its records', async () => {
+  test('a forgotten password is reset by the mailed code, despite a lost reply, and the old phone keeps its records', async () => {
     const { phone, credentials } = await memberWithRecords();
     const { email } = credentials;
     await inbox.waitFor(email);
     const next = await newPhone(server.url);
     await next.account.requestReset(email);
     const [code] = (await inbox.waitFor(email, 2)).text.match(/\d{8}/);
-    await next.account.resetPassword({ email, code, password: 'a new password' });
+    await expect(next.account.resetPassword({ ...credentials, code: '00000000' })).rejects.toThrow('invalid_code');
+    const reset = { email, code, password: 'a new password' };
+    next.link = losingReply;
+    await expect(next.account.resetPassword(reset)).rejects.toThrow('offline');
+    next.link = online;
+    await next.account.resetPassword(reset);
     await next.sync();
     expect(standing(next)).toEqual({ signedIn: true, lapsed: false, names: ['Taro'], photos: 1 });
 

@@ -50,6 +50,8 @@ const steps = fc.array(
     { weight: 3, arbitrary: stepOf('die while syncing', { writes: fc.nat(14) }) },
     { weight: 2, arbitrary: stepOf('replay', { upload: fc.nat() }) },
     { weight: 1, arbitrary: stepOf('restart') },
+    { weight: 1, arbitrary: stepOf('back up the database') },
+    { weight: 1, arbitrary: stepOf('restore the database') },
     { weight: 1, arbitrary: stepOf('set clock', { error: clockErrors }) },
   ),
   { minLength: 1, maxLength: 60, size: 'max' },
@@ -59,6 +61,19 @@ const held = (phone: Phone) =>
   RECORD_KINDS.map((kind) =>
     Object.fromEntries([...phone.store.entries()[kind]].map(([id, { record }]) => [id, record])),
   );
+
+/** One account's part of a database backup. Returns how to restore it. */
+async function snapshot(accountId: string) {
+  const tables = ['records', 'sync_marks'];
+  const read = (table: string) => server.sql(`select * from ${table} where account_id = $1`, [accountId]);
+  const saved = await Promise.all(tables.map(read));
+  return async () => {
+    for (const [index, table] of tables.entries()) {
+      await server.sql(`delete from ${table} where account_id = $1`, [accountId]);
+      await server.sql(`insert into ${table} select * from jsonb_populate_recordset(null::${table}, $1)`, [JSON.stringify(saved[index])]);
+    }
+  };
+}
 
 async function story(errors: number[], script) {
   const { phones, credentials } = await phonesOfOneMember(server.url, 3);
@@ -71,6 +86,8 @@ async function story(errors: number[], script) {
   /** The clock was set between an edit and its sync, so nothing can know when that edit was made. */
   const undatable = new Set<number>();
   const uploads: (() => Promise<unknown>)[] = [];
+  const accountId = phones[0].profile().account.id;
+  let restore = await snapshot(accountId);
   let edits = 0;
 
   function markOn(phone: Phone, index: number) {
@@ -111,6 +128,8 @@ async function story(errors: number[], script) {
     if (step.action === 'sync') await phone.sync();
     if (step.action === 'troubled sync') await troubledSync(phone, step);
     if (step.action === 'replay') await uploads[step.upload % uploads.length]?.();
+    if (step.action === 'back up the database') restore = await snapshot(accountId);
+    if (step.action === 'restore the database') await restore();
     if (step.action === 'restart') await phone.restart();
     if (step.action === 'die while syncing') {
       phone.life.writes = step.writes;

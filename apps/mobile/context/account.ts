@@ -4,10 +4,13 @@ import { failureCode } from '@/data/api/client';
 import { photoFiles } from '@/device/photo-files';
 import { api, describeCallFailure } from './api';
 import { choose } from './dialog';
-import { currentSettings, store } from './records';
+import { currentSettings, newId, store } from './records';
 import { session, sessionKeeper } from './session';
 import { sync } from './sync';
 import { i18n } from './translation';
+
+// Never stored: the phone's own backup would give a second phone the same one.
+let attemptId: string | undefined;
 
 export const account = createAccountActions({
   store,
@@ -15,7 +18,7 @@ export const account = createAccountActions({
   sync,
   photos: photoFiles,
   session: sessionKeeper,
-  aboutPhone: () => ({ language: currentSettings().language, phoneName: modelName }),
+  aboutPhone: () => ({ language: currentSettings().language, phoneName: modelName, attemptId: (attemptId ??= newId()) }),
   askAboutRecords: (email) =>
     choose({
       title: i18n.t('account.otherRecords.title'),

@@ -53,8 +53,8 @@ const newDevice = (url: string) => ({
 /** The app's real data layer, wired as context/ wires it. */
 async function launch(device: ReturnType<typeof newDevice>) {
   const life = { writes: Infinity };
-  const faults: string[] = [];
-  const reportFault = (code: string) => void faults.push(code);
+  const attemptId = randomUUID();
+  const reportFault = () => undefined;
   const now = () => Date.now() + device.clockError;
   const write = async (change: () => unknown) => {
     if (life.writes-- <= 0) throw new Error('The app died');
@@ -96,7 +96,7 @@ async function launch(device: ReturnType<typeof newDevice>) {
   const sync = createSyncEngine({ store, api, photos, session, reportFault, now });
   const account = createAccountActions({
     ...{ store, api, photos, session, sync },
-    aboutPhone: () => ({ language: device.language, phoneName: 'Test phone' }),
+    aboutPhone: () => ({ language: device.language, phoneName: 'Test phone', attemptId }),
     async askAboutRecords(email) {
       device.askedAbout.push(email);
       return device.choice;
@@ -104,7 +104,7 @@ async function launch(device: ReturnType<typeof newDevice>) {
   });
   await store.open();
   await editor.finishRemovals();
-  return { life, faults, store, editor, photos, session, account, engine: sync };
+  return { life, store, editor, photos, session, account, engine: sync };
 }
 
 export async function newPhone(url: string) {

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { byNextEvent, matchesSearch } from '@memorial/core';
+import { ChangedPhonesLink } from '@/components/account/ChangedPhonesLink';
 import { PillButton } from '@/components/button/PillButton';
 import { HomeNotices } from '@/components/home/HomeNotices';
 import { PersonCard } from '@/components/home/PersonCard';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
             />
           ))}
         </EmptyState>
+        <ChangedPhonesLink />
       </Screen>
     );
   }

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { consentGiven, emailAddress, newPassword } from '@memorial/core';
-import { PillButton } from '@/components/button/PillButton';
 import { FieldNote } from '@/components/input/FieldNote';
 import { ToggleRow } from '@/components/input/ToggleRow';
 import { Panel } from '@/components/layout/Panel';
@@ -15,6 +13,7 @@ import { showSuccess } from '@/context/toast';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { useMemberDetailsSchema } from '@/hooks/useMemberDetailsSchema';
 import { useLanguage } from '@/hooks/useSettings';
+import { ChangedPhonesLink } from './ChangedPhonesLink';
 import { ConsentNotice } from './ConsentNotice';
 import { EmailField, PasswordField } from './CredentialFields';
 import { MemberFields } from './MemberFields';
@@ -24,7 +23,6 @@ const EMPTY = { fullName: '', reading: '', phone: '', birthDate: '', email: '', 
 
 export function JoinForm(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const language = useLanguage();
   const schema = useMemberDetailsSchema().extend({
     email: emailAddress(language),
@@ -44,11 +42,7 @@ export function JoinForm(): ReactElement {
           {t('club.invitation')}
         </Words>
         <Words tone="secondary">{t('club.benefits')}</Words>
-        <PillButton
-          look="outline"
-          label={t('account.signIn.changedPhones')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <ChangedPhonesLink look="outline" />
       </Panel>
       <Words>{t('club.allRequired')}</Words>
       <MemberFields control={control} />

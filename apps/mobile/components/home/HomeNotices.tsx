@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackupNotice } from '@/components/account/BackupNotice';
 import { ReminderBanner } from '@/components/item/ReminderBanner';
 import { MailTroubleNotice } from '@/components/mail/MailTroubleNotice';
 import { SetAsideNotice } from './SetAsideNotice';
@@ -8,6 +9,7 @@ export function HomeNotices(): ReactElement {
   return (
     <>
       <ReminderBanner />
+      <BackupNotice />
       <MailTroubleNotice />
       <SetAsideNotice />
     </>

@@ -19,7 +19,7 @@ export function Words({ type = 'body', tone, center, style, ...props }: Props): 
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[typeStyle, { color, lineHeight, flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      style={[typeStyle, { color, lineHeight, flexShrink: 1, minWidth: 0 }, center && { textAlign: 'center' }, style]}
       {...props}
     />
   );

@@ -117,7 +117,7 @@ export const account = defineText(
       later: 'あとで',
     },
     reset: {
-      title: 'パスワードの再設定',
+      title: 'パスワード再設定',
       intro: '新しいパスワードを決めるためのコードをメールでお送りします。記録はそのまま残ります。',
       send: 'コードを送る',
       haveCode: 'コードをお持ちの方',
@@ -127,7 +127,7 @@ export const account = defineText(
       again: '新しいコードを受け取る',
     },
     password: {
-      title: 'パスワードの変更',
+      title: 'パスワード変更',
       note: 'ほかの端末では、新しいパスワードでログインし直す必要があります。',
       done: 'パスワードを変更しました',
     },
@@ -155,7 +155,7 @@ export const account = defineText(
       doneOffline: 'ログアウトしました。通信できる状態でこのアプリを開くまでは、案内メールが送られることがあります。',
     },
     deletion: {
-      title: 'アカウントの削除',
+      title: 'アカウント削除',
       removed: '会員情報と、サーバーにある記録や写真をすべて削除します。案内メールも送られなくなります。',
       kept: '記録、写真、通知はこの端末に残ります。端末にないものは、削除の前に取り込みます。',
       question: 'アカウントを削除しますか',

@@ -3,7 +3,6 @@ import {
   profileSchema,
   sessionAnswerSchema,
   type ChangePasswordBody,
-  type Language,
   type LoginBody,
   type MemberDetails,
   type RegisterBody,
@@ -32,7 +31,7 @@ interface AccountParts {
   photos: PhotoFiles;
   session: SessionKeeper;
   sync: SyncEngine;
-  aboutPhone(): { language: Language; phoneName?: string | null };
+  aboutPhone(): Pick<LoginBody, 'language' | 'phoneName' | 'attemptId'>;
   /** Asks what to do with another account's records. No answer calls the sign-in off. */
   askAboutRecords(ownerEmail: string): Promise<RecordsChoice | undefined>;
 }
@@ -89,17 +88,25 @@ export function createAccountActions(parts: AccountParts): AccountActions {
     return true;
   }
 
-  async function register(details: RegisterBody): Promise<SessionAnswer> {
-    try {
-      return await authenticate('/auth/register', details);
-    } catch (taken) {
-      if (failureCode(taken) !== 'email_taken') throw taken;
-      // The account may be this user's own, made by a try whose answer was lost.
-      return authenticate('/auth/login', { email: details.email, password: details.password }).catch((error) => {
-        throw failureCode(error) === 'wrong_credentials' ? taken : error;
-      });
-    }
-  }
+  /** A second try is refused if the first went through and only its answer was lost. Then the password lets the user in. */
+  const orSignIn = ({ email, password }: LoginBody, refusal: unknown): Promise<SessionAnswer> =>
+    authenticate('/auth/login', { email, password }).catch((error: unknown) => {
+      throw failureCode(error) === 'offline' ? error : refusal;
+    });
+
+  const register = (details: RegisterBody): Promise<SessionAnswer> =>
+    authenticate('/auth/register', details).catch((error: unknown) => {
+      if (failureCode(error) === 'email_taken') return orSignIn(details, error);
+      throw error;
+    });
+
+  let unansweredCode: string | undefined;
+  const confirmReset = (reset: ResetConfirmBody): Promise<SessionAnswer> =>
+    authenticate('/auth/reset/confirm', reset).catch((error: unknown) => {
+      if (failureCode(error) === 'invalid_code' && reset.code === unansweredCode) return orSignIn(reset, error);
+      if (failureCode(error) === 'offline') unansweredCode = reset.code;
+      throw error;
+    });
 
   const refreshProfile = async (): Promise<void> =>
     session.update(readAnswer(profileSchema, await api.get('/account')));
@@ -109,7 +116,7 @@ export function createAccountActions(parts: AccountParts): AccountActions {
     ...createDeletion({ store, api, session, sync, disownRecords: () => disownRecords('keep') }),
     join: (details) => enter(details.email, () => register(details)),
     signIn: (credentials) => enter(credentials.email, () => authenticate('/auth/login', credentials)),
-    resetPassword: (reset) => enter(reset.email, () => authenticate('/auth/reset/confirm', reset)),
+    resetPassword: (reset) => enter(reset.email, () => confirmReset(reset)),
     requestReset: (email) => api.post('/auth/reset/request', { email, language: aboutPhone().language }),
     changePassword: (passwords) => api.put('/account/password', passwords),
     changeDetails: async (details) =>

@@ -50,7 +50,7 @@ export const passwordRoutes: Routes = (app, { db, boss }) => {
   app.post(
     '/auth/reset/confirm',
     { config: { access: 'public' }, schema: { body: resetConfirmBodySchema, response: { 200: sessionAnswerSchema } } },
-    async ({ body: { email, code, password, phoneName }, ip }) => {
+    async ({ body: { email, code, password, ...phone }, ip }) => {
       await throttle(db, TRIES_PER_NETWORK_ADDRESS, ip);
       await throttle(db, TRIES_PER_EMAIL.resetCode, email);
       const codeHash = await hashResetCode(email, code);
@@ -64,7 +64,7 @@ export const passwordRoutes: Routes = (app, { db, boss }) => {
         await replacePassword(tx, accountId, passwordHash);
         await confirmEmail(tx, accountId);
         await forgetTries(tx, [TRIES_PER_EMAIL.password, TRIES_PER_EMAIL.resetCode], email);
-        return answerSignIn(tx, accountId, phoneName);
+        return answerSignIn(tx, accountId, phone);
       });
     },
   );

@@ -32,7 +32,7 @@ export const signInRoutes: Routes = (app, { db, boss, log }) => {
           throw new ApiError('email_taken', 'This e-mail address already has an account.', { field: 'email' });
         }
         await tx.insert(members).values({ accountId: account.id, fullName, reading, phone, birthDate });
-        return answerSignIn(tx, account.id, body.phoneName);
+        return answerSignIn(tx, account.id, body);
       });
       // The account stands by now, and the link can be asked for again.
       await boss
@@ -45,7 +45,7 @@ export const signInRoutes: Routes = (app, { db, boss, log }) => {
   app.post(
     '/auth/login',
     { config: { access: 'public' }, schema: { body: loginBodySchema, response: { 200: sessionAnswerSchema } } },
-    async ({ body: { email, password, phoneName }, ip }) => {
+    async ({ body: { email, password, ...phone }, ip }) => {
       await throttle(db, TRIES_PER_NETWORK_ADDRESS, ip);
       const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
       if (!(await checkPassword(db, account ?? { email }, password)) || !account) throw wrongCredentials();
@@ -54,7 +54,7 @@ export const signInRoutes: Routes = (app, { db, boss, log }) => {
         const unchanged = and(eq(accounts.id, account.id), eq(accounts.passwordHash, account.passwordHash));
         const [held] = await tx.select({ id: accounts.id }).from(accounts).where(unchanged).for('share');
         if (!held) throw wrongCredentials();
-        return answerSignIn(tx, account.id, phoneName);
+        return answerSignIn(tx, account.id, phone);
       });
     },
   );

@@ -28,7 +28,12 @@ export const profileSchema = z.object({ account: accountSchema, member: memberSc
 export const sessionAnswerSchema = profileSchema.extend({ token: z.string() });
 
 const language = z.enum(LANGUAGES).nullish();
-const fromPhone = { language, phoneName: boundedText(LIMITS.nameLength).nullish() };
+const fromPhone = {
+  language,
+  phoneName: boundedText(LIMITS.nameLength).nullish(),
+  /** The same on each try, so that a sign-in whose answer was lost is replaced and not counted as another phone. */
+  attemptId: idSchema.nullish(),
+};
 
 /** `PUT /account/member` */
 export const memberDetailsSchema = z.object({
