@@ -1,20 +1,10 @@
-import type { Page } from '@playwright/test';
 import { require as loadModule } from 'tsx/cjs/api';
 import { LANGUAGES } from '@memorial/core';
 import { aPerson } from '../../testing/records';
-import { audit as realAudit, button, expect, field, tab, test, text } from '../support/test';
+import { audit, button, expect, field, tab, test, text } from '../support/test';
 
 // The app is not an ES module package, so Playwright cannot import it.
 const words = loadModule('../../apps/mobile/constants/text/index.ts', import.meta.url);
-
-let shot = 0;
-async function audit(page: Page) {
-  const size = page.viewportSize();
-  await page.setViewportSize({ width: 320, height: 1500 });
-  await page.screenshot({ path: `/tmp/acc-shots/${await page.locator('html').getAttribute('lang')}-${String(shot++).padStart(2, '0')}.png` });
-  await page.setViewportSize(size);
-  await realAudit(page);
-}
 
 for (const language of LANGUAGES) {
   const [account, club, common] = [words.account[language], words.club[language], words.common[language]];
@@ -79,7 +69,9 @@ for (const language of LANGUAGES) {
   });
 }
 
-test('Club says that a connection is needed when the server stays silent, and keeps what was typed', async ({ newPhone }) => {
+test('Club says that a connection is needed when the server stays silent, and keeps what was typed', async ({
+  newPhone,
+}) => {
   const page = await newPhone();
   await page.route('/auth/login', () => undefined);
   await button(page, 'Changed phones? Sign in').click();

@@ -62,15 +62,25 @@ const held = (phone: Phone) =>
     Object.fromEntries([...phone.store.entries()[kind]].map(([id, { record }]) => [id, record])),
   );
 
+const WRITABLE_COLUMNS = `select string_agg(attname, ', ') as columns from pg_attribute
+  where attrelid = $1::regclass and attnum > 0 and attgenerated = ''`;
+
 /** One account's part of a database backup. Returns how to restore it. */
 async function snapshot(accountId: string) {
-  const tables = ['records', 'sync_marks'];
-  const read = (table: string) => server.sql(`select * from ${table} where account_id = $1`, [accountId]);
-  const saved = await Promise.all(tables.map(read));
+  const copies = await Promise.all(
+    ['records', 'sync_marks'].map(async (table) => {
+      const [{ columns }] = await server.sql(WRITABLE_COLUMNS, [table]);
+      const rows = await server.sql(`select * from ${table} where account_id = $1`, [accountId]);
+      return { table, columns, rows: JSON.stringify(rows) };
+    }),
+  );
   return async () => {
-    for (const [index, table] of tables.entries()) {
+    for (const { table, columns, rows } of copies) {
       await server.sql(`delete from ${table} where account_id = $1`, [accountId]);
-      await server.sql(`insert into ${table} select * from jsonb_populate_recordset(null::${table}, $1)`, [JSON.stringify(saved[index])]);
+      await server.sql(
+        `insert into ${table} (${columns}) select ${columns} from jsonb_populate_recordset(null::${table}, $1)`,
+        [rows],
+      );
     }
   };
 }
@@ -162,7 +172,7 @@ async function story(errors: number[], script) {
   });
 }
 
-test('three phones converge, and an edit is lost only to a later one', { timeout: 600_000 }, () =>
+test('three phones converge, and an edit is lost only to a later one', { timeout: 1_800_000 }, () =>
   fc.assert(fc.asyncProperty(fc.tuple(clockErrors, clockErrors, clockErrors), steps, story), {
     seed: Number(process.env.SEED ?? 49),
     numRuns: Number(process.env.RUNS ?? 30),

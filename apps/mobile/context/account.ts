@@ -18,7 +18,11 @@ export const account = createAccountActions({
   sync,
   photos: photoFiles,
   session: sessionKeeper,
-  aboutPhone: () => ({ language: currentSettings().language, phoneName: modelName, attemptId: (attemptId ??= newId()) }),
+  aboutPhone: () => ({
+    language: currentSettings().language,
+    phoneName: modelName,
+    attemptId: (attemptId ??= newId()),
+  }),
   askAboutRecords: (email) =>
     choose({
       title: i18n.t('account.otherRecords.title'),

@@ -76,7 +76,9 @@ it('says under the address that it already has an account', async () => {
   await fillInClubForm();
   await tap(/I agree/, 'checkbox');
   await tap('Join the club');
-  await waitFor(() => expect(screen.getByLabelText('E-mail address').props.accessibilityHint).toMatch(/already has an account/));
+  await waitFor(() =>
+    expect(screen.getByLabelText('E-mail address').props.accessibilityHint).toMatch(/already has an account/),
+  );
 });
 
 it('shows a suspended, unconfirmed card offline, and follows the server once it answers', async () => {
@@ -194,7 +196,9 @@ it('warns of unsent changes before signing out offline, and asks before another 
 it('deletes the account only with the right password, and keeps the records', async () => {
   await signedIn();
   await stored('deceased', TARO);
-  answer('DELETE /account', ({ password }) => (password === 'right' ? undefined : refusal('wrong_password', 'password')));
+  answer('DELETE /account', ({ password }) =>
+    password === 'right' ? undefined : refusal('wrong_password', 'password'),
+  );
   await launchApp();
   await goTo('DeleteAccount');
   for (const [password, outcome] of [

@@ -4,14 +4,21 @@ import { aPerson, aService, aTreeMember } from '../../../testing/records';
 import { button, expect, field, launchApp, tab, test, text } from '../../support/test';
 
 const MEMBER = { 'E-mail address': 'hanako@example.com', Password: 'a long password' };
-const DETAILS = { 'Full name': '山田 花子', Reading: 'やまだ はなこ', 'Phone number': '０９０ー１２３４ー５６７８', 'Date of birth': 'S25.4.1' };
+const DETAILS = {
+  'Full name': '山田 花子',
+  Reading: 'やまだ はなこ',
+  'Phone number': '０９０ー１２３４ー５６７８',
+  'Date of birth': 'S25.4.1',
+};
 
 async function fill(page: Page, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }
 
 const portraitWidths = (page: Page) =>
-  page.locator('img[src^="blob:"]').evaluateAll((images: HTMLImageElement[]) => images.map((image) => image.naturalWidth));
+  page
+    .locator('img[src^="blob:"]')
+    .evaluateAll((images: HTMLImageElement[]) => images.map((image) => image.naturalWidth));
 
 test('check 12: after a reinstall, signing in restores the member card, records, photos, settings and reminders', async ({
   newPhone,
@@ -23,7 +30,11 @@ test('check 12: after a reinstall, signing in restores the member card, records,
   await button(old, 'Add').click();
   await button(old, 'Enter manually').click();
   const [chooser] = await Promise.all([old.waitForEvent('filechooser'), button(old, 'Gallery').click()]);
-  await chooser.setFiles({ name: 'taro.png', mimeType: 'image/png', buffer: await aPicture(300, 300).png().toBuffer() });
+  await chooser.setFiles({
+    name: 'taro.png',
+    mimeType: 'image/png',
+    buffer: await aPicture(300, 300).png().toBuffer(),
+  });
   await expect(button(old, 'Remove the photo')).toBeVisible();
   await fill(old, { 'Name (required)': 'Taro Yamada', 'Death date (required)': '2024-01-31' });
   await button(old, 'Save').click();

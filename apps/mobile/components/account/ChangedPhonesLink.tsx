@@ -8,5 +8,7 @@ export function ChangedPhonesLink({ look = 'link' }: { look?: ButtonLook }): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (useProfile()) return null;
-  return <PillButton look={look} label={t('account.signIn.changedPhones')} onPress={() => navigation.navigate('SignIn')} />;
+  return (
+    <PillButton look={look} label={t('account.signIn.changedPhones')} onPress={() => navigation.navigate('SignIn')} />
+  );
 }

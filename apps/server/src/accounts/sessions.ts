@@ -11,7 +11,11 @@ export interface Session {
 }
 
 /** Only a hash of the token is kept. It never lapses: the app may go unopened for a year. */
-export async function answerSignIn(db: Database, accountId: string, { phoneName, attemptId }: Pick<LoginBody, 'phoneName' | 'attemptId'>): Promise<SessionAnswer> {
+export async function answerSignIn(
+  db: Database,
+  accountId: string,
+  { phoneName, attemptId }: Pick<LoginBody, 'phoneName' | 'attemptId'>,
+): Promise<SessionAnswer> {
   const token = randomToken();
   const tokenHash = sha256(token);
   // A second try of one attempt lands on the same row.
