@@ -97,7 +97,9 @@ test('a picked date is echoed, and the coming days download as a calendar file',
   const page = await newPhone({ now });
   await fillInPerson(page, '');
   await button(page, 'Choose from a calendar').first().click();
-  await page.getByRole('dialog').locator('input').fill('1945-08-06');
+  const picker = page.getByRole('dialog').locator('input');
+  await picker.click({ position: { x: 20, y: 20 } });
+  await picker.fill('1945-08-06');
   await button(page, 'Done').click();
   await expect(text(page, 'Monday 6 August 1945 (Showa 20)')).toBeVisible();
   await button(page, 'Save').click();

@@ -11,7 +11,8 @@ export function SystemPicker({ mode, label, initial, latest, onChange }: SystemP
       defaultValue={initial}
       max={latest}
       onChange={({ target }) => target.value && onChange(target.value)}
-      style={{ colorScheme: 'dark', fontSize: 22, padding: 12, borderRadius: 12, borderWidth: 0 }}
+      // Positioned like React Native's views, or the panel's fill would cover it.
+      style={{ position: 'relative', colorScheme: 'dark', fontSize: 22, padding: 12, borderRadius: 12, borderWidth: 0 }}
     />
   );
 }

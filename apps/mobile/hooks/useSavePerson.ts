@@ -10,10 +10,9 @@ import {
   type DeceasedDetails,
 } from '@memorial/core';
 import { choose, confirm } from '@/context/dialog';
-import { store } from '@/context/records';
+import { editor, store } from '@/context/records';
 import { showError } from '@/context/toast';
 import type { Edit, Fields } from '@/data/store/record-editor';
-import { useMemorialWrites } from './useMemorialWrites';
 import { useLanguage } from './useSettings';
 
 /** The last step before storing, after every question. It gives what else to store, or `false` to keep the form open. */
@@ -32,7 +31,6 @@ interface Target {
 export function useSavePerson({ id, original, beforeStore }: Target): (details: DeceasedDetails) => Promise<boolean> {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { save } = useMemorialWrites();
   const cancel = t('common.discard.cancel');
 
   async function mayRegister(details: DeceasedDetails): Promise<boolean> {
@@ -87,7 +85,7 @@ export function useSavePerson({ id, original, beforeStore }: Target): (details: 
     if (!moves || !extra) return false;
     const fields = { ...changedFields(original ?? {}, details), ...extra.fields };
     // The defaults make the record whole again if a sync deleted it meanwhile.
-    await save({ kind: 'deceased', id, fields, defaults: original }, ...moves, ...(extra.edits ?? []));
+    await editor.save({ kind: 'deceased', id, fields, defaults: original }, ...moves, ...(extra.edits ?? []));
     return true;
   };
 }

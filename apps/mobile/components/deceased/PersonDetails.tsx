@@ -8,7 +8,7 @@ import { ServiceList } from '@/components/services/ServiceList';
 import { SuggestedServices } from '@/components/services/SuggestedServices';
 import { Words } from '@/components/text/Words';
 import { useAction } from '@/hooks/useAction';
-import { useMemorialWrites } from '@/hooks/useMemorialWrites';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { ComingDays } from './ComingDays';
@@ -21,7 +21,7 @@ export function PersonDetails({ person, justAdded }: { person: Deceased; justAdd
   const navigation = useNavigation();
   const today = useToday();
   const services = useRecords('services').filter(({ deceasedId }) => deceasedId === person.id);
-  const { deletePerson } = useMemorialWrites();
+  const { deletePerson } = useDeletion();
   // Settled once, so that the sections do not change places under the user's finger.
   const [suggestFirst] = useState(() => justAdded || hasSuggestionSoon(person.deathDate, services, today));
 

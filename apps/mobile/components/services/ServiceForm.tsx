@@ -7,11 +7,11 @@ import { changedFields, serviceFormSchema, serviceFormText, type Deceased, type 
 import { PillButton } from '@/components/button/PillButton';
 import { Notice } from '@/components/item/Notice';
 import { Words } from '@/components/text/Words';
-import { newId } from '@/context/records';
+import { editor, newId } from '@/context/records';
 import { showSuccess } from '@/context/toast';
 import { useAction } from '@/hooks/useAction';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useMemorialWrites } from '@/hooks/useMemorialWrites';
 import { useRecord } from '@/hooks/useRecords';
 import { useServiceRoom } from '@/hooks/useServiceRoom';
 import { useLanguage } from '@/hooks/useSettings';
@@ -21,7 +21,7 @@ export function ServiceForm({ person, serviceId }: { person: Deceased; serviceId
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
-  const writes = useMemorialWrites();
+  const { deleteService } = useDeletion();
   const hasRoom = useServiceRoom(person.id);
   // Made once, so that saving twice cannot make two services.
   const [id] = useState(() => serviceId ?? newId());
@@ -48,7 +48,7 @@ export function ServiceForm({ person, serviceId }: { person: Deceased; serviceId
       // A standard title that is merely shown in another language has not been changed.
       const fields = changedFields({ ...original, title: initial.title }, details);
       // The defaults make the record whole again if a sync deleted it meanwhile.
-      await writes.save({ kind: 'services', id, fields, defaults: { ...original, deceasedId: person.id } });
+      await editor.save({ kind: 'services', id, fields, defaults: { ...original, deceasedId: person.id } });
       showSuccess(t('common.saved'));
       leave();
     }),
@@ -56,7 +56,7 @@ export function ServiceForm({ person, serviceId }: { person: Deceased; serviceId
 
   const [remove] = useAction(async (unwanted: MemorialService) => {
     setDeleting(true);
-    if (await writes.deleteService(unwanted)) leave();
+    if (await deleteService(unwanted)) leave();
     else setDeleting(false);
   });
 

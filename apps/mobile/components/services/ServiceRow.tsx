@@ -17,8 +17,8 @@ import { DayRow, DaysLeft } from '@/components/item/DayRow';
 import { ServiceMailLines } from '@/components/mail/ServiceMailLines';
 import { Words } from '@/components/text/Words';
 import { tw } from '@/constants/theme';
+import { editor } from '@/context/records';
 import { useAction } from '@/hooks/useAction';
-import { useMemorialWrites } from '@/hooks/useMemorialWrites';
 import { useLanguage } from '@/hooks/useSettings';
 
 interface Props {
@@ -31,9 +31,8 @@ export function ServiceRow({ service, deathDate, today }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
-  const { save } = useMemorialWrites();
   const { id, deceasedId, standardKey, date, time, venue, status } = service;
-  const [markDone] = useAction(() => save({ kind: 'services', id, fields: { status: 'done' } }));
+  const [markDone] = useAction(() => editor.save({ kind: 'services', id, fields: { status: 'done' } }));
 
   const title = serviceTitle(service, language);
   const trueDay = standardKey ? standardServiceDate(deathDate, standardKey) : date;

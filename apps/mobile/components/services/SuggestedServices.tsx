@@ -17,9 +17,8 @@ import { RuledList } from '@/components/layout/RuledList';
 import { Section } from '@/components/layout/Section';
 import { Words } from '@/components/text/Words';
 import { tw } from '@/constants/theme';
-import { newId } from '@/context/records';
+import { editor, newId } from '@/context/records';
 import { useAction } from '@/hooks/useAction';
-import { useMemorialWrites } from '@/hooks/useMemorialWrites';
 import { useServiceRoom } from '@/hooks/useServiceRoom';
 import { useLanguage } from '@/hooks/useSettings';
 
@@ -29,7 +28,6 @@ const AT_FIRST = 3;
 export function SuggestedServices({ person, services, today }: PersonProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { save } = useMemorialWrites();
   const hasRoom = useServiceRoom(person.id);
   const [showLater, setShowLater] = useState(false);
   const [showPast, setShowPast] = useState(false);
@@ -39,7 +37,7 @@ export function SuggestedServices({ person, services, today }: PersonProps): Rea
   const [add] = useAction(async (chosen: StandardService[]) => {
     if (!hasRoom(chosen.length)) return;
     setTapped([...tapped, ...chosen.map(({ key }) => key)]);
-    await save(
+    await editor.save(
       ...chosen.map(({ key, date }) => {
         const title = standardServiceTitle(key, language);
         const status = date < today ? 'done' : 'planned';

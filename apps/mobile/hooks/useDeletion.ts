@@ -3,18 +3,15 @@ import { formatDay, serviceTitle, type Deceased, type MemorialService } from '@m
 import { confirm } from '@/context/dialog';
 import { editor } from '@/context/records';
 import { showSuccess } from '@/context/toast';
-import type { Edit } from '@/data/store/record-editor';
 import { useLanguage } from './useSettings';
 
-interface MemorialWrites {
-  save(...edits: Edit[]): Promise<void>;
-  /** Both ask first, and tell whether the record was deleted. */
+interface Deletion {
   deletePerson(person: Deceased): Promise<boolean>;
   deleteService(service: MemorialService): Promise<boolean>;
 }
 
-/** Every write that the screens make to a person or a service goes through here. */
-export function useMemorialWrites(): MemorialWrites {
+/** Both ask first, and tell whether the record was deleted. */
+export function useDeletion(): Deletion {
   const { t } = useTranslation();
   const language = useLanguage();
 
@@ -30,7 +27,6 @@ export function useMemorialWrites(): MemorialWrites {
   }
 
   return {
-    save: (...edits) => editor.save(...edits),
     deletePerson: ({ id, name }) =>
       remove('deceased', id, { title: t('deceased.remove.title', { name }), message: t('deceased.remove.message') }),
     deleteService: (service) =>
