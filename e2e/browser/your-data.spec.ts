@@ -1,8 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
-import { audit, button, expect, launchApp, test, text } from '../support/test';
+import { signIn } from '../../testing/api';
 import { aPerson } from '../../testing/records';
+import { signInAs } from '../support/notify';
+import { audit, button, expect, launchApp, test, text } from '../support/test';
 
 const SAMPLE = fileURLToPath(new URL('../client-server/samples/backup-format-1.zip', import.meta.url));
 
@@ -13,6 +15,7 @@ const WORDS = {
     held: 'What is kept, and why',
     reports: /^See the reports/,
     restore: 'Restore from a copy',
+    signOut: 'Sign out that phone',
     back: 'Back',
     goOn: 'Go to Home',
   },
@@ -22,6 +25,7 @@ const WORDS = {
     held: '保存する情報',
     reports: /^報告の内容を見る/,
     restore: '控えから戻す',
+    signOut: 'ログアウトする',
     back: '戻る',
     goOn: 'ホームへ戻る',
   },
@@ -61,16 +65,14 @@ test('a crash reaches the staff view, and its stack leads to the source line', a
   await page.unrouteAll();
   await launchApp(page);
   const faults = () => server.sql('select * from staff.faults');
-  await expect
-    .poll(faults)
-    .toMatchObject([
-      {
-        code: 'render-error',
-        error_class: 'RangeError',
-        screens: 'HeldData',
-        app_version: expect.stringMatching(/^\d/),
-      },
-    ]);
+  await expect.poll(faults).toMatchObject([
+    {
+      code: 'render-error',
+      error_class: 'RangeError',
+      screens: 'HeldData',
+      app_version: expect.stringMatching(/^\d/),
+    },
+  ]);
   const [{ last_stack }] = await faults();
   const lines = execFileSync('npm', ['run', '-s', 'stack', '--', 'dist/maps', last_stack], { encoding: 'utf8' });
   expect(lines).toMatch(/^apps\/mobile\/app\/your-data\/HeldDataScreen\.tsx:\d+:\d+\n/);
@@ -101,10 +103,20 @@ test('a copy saved on one phone restores on another, with no account', async ({ 
 });
 
 for (const [language, words] of Object.entries(WORDS)) {
-  test(`Your data holds at 320 wide with large text (${language})`, async ({ newPhone }) => {
+  test(`Your data holds at 320 wide with large text (${language})`, async ({ newPhone, server }) => {
     const page = await newPhone({ language, largeText: true, width: 320 });
+    const member = await server.join();
+    const lost = await signIn(server.url, member, 'AQUOS wish');
+    await signInAs(page, member);
     await openYourData(page, words);
+    await expect(text(page, 'AQUOS wish')).toBeVisible();
     await audit(page);
+    await button(page, /AQUOS wish/).click();
+    await audit(page);
+    await button(page, words.signOut).click();
+    await expect(text(page, 'AQUOS wish')).toBeHidden();
+    expect((await lost.call('GET', '/sync')).status).toBe(401);
+
     await restoreFrom(page, SAMPLE, words);
     await expect(page.getByRole('dialog')).toBeVisible();
     await audit(page);

@@ -12,7 +12,6 @@ export const FAULT_CODES = [
   'schedule-failed',
   'sync-failed',
   'upload-failed',
-  'download-failed',
   'photo-failed',
   'camera-failed',
   'action-failed',

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Panel, Rule } from '@/components/layout/Panel';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -37,6 +37,7 @@ export function HeldDataScreen(): ReactElement {
       <Place title={held.onServer} items={held.server} />
       <Panel>
         <Words>{held.noTracking}</Words>
+        {Platform.OS === 'android' && <Words>{held.qrReader}</Words>}
         <Words>{held.deletion}</Words>
       </Panel>
     </Screen>

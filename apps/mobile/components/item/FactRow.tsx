@@ -8,7 +8,9 @@ export function FactRow({ label, value, tone }: { label: string; value: string; 
   return (
     <View accessible style={tw`flex-row flex-wrap justify-between gap-x-4`}>
       <Words tone="secondary">{label}</Words>
-      <Words tone={tone}>{value}</Words>
+      <Words tone={tone} style={tw`max-w-full`}>
+        {value}
+      </Words>
     </View>
   );
 }

@@ -72,6 +72,8 @@ export const yourData = defineText(
       },
       deletion:
         'Deleting your account, in Settings, removes what the server holds about you. The records on this phone stay.',
+      qrReader:
+        'The part that reads QR codes is made by Google. It tells Google how well it is running, and never sends the picture.',
       noTracking: 'The app does not track you, and nothing is passed to advertisers or partner shops.',
     },
   },
@@ -95,7 +97,7 @@ export const yourData = defineText(
       unnamed: '端末またはブラウザー',
       current: 'この端末',
       signedInAt: 'ログイン：{{date}}',
-      lastSeenAt: '最後の利用：{{date}}',
+      lastSeenAt: '最終利用：{{date}}',
       signOut: 'ログアウト',
       signOutNamed: 'ログアウト：{{name}}',
       ask: '「{{name}}」をログアウトしますか',
@@ -145,6 +147,8 @@ export const yourData = defineText(
         },
       },
       deletion: '設定からアカウントを削除すると、サーバーにあるお客様のデータは消えます。この端末の記録は残ります。',
+      qrReader:
+        'QRコードの読み取りには、Googleの部品を使っています。その動作状況はGoogleに送られますが、画像は送られません。',
       noTracking: 'お客様の行動を追跡することや、広告会社・提携店にデータを渡すことはありません。',
     },
   },
