@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { Readable } from 'node:stream';
 import type { DeliveryCause } from '@memorial/core';
 import SMTPConnection from 'nodemailer/lib/smtp-connection';
@@ -65,6 +66,7 @@ export class RelayLink {
    * The body leaves only if it answers true. Rejects with a `RelayFault` if the relay refuses us as a sender.
    */
   async send(from: string, to: string, message: string, handOver: () => Promise<boolean>): Promise<Outcome> {
+    const socket = this.connection._socket as Socket;
     let asked: Promise<void> | undefined;
     let bodyLeft = false;
     let withheld = false;
@@ -76,6 +78,9 @@ export class RelayLink {
           withheld = !granted;
           if (withheld) return void body.destroy(new Error('Withheld'));
           bodyLeft = true;
+          // The body and its final dot then leave in one write.
+          socket.cork();
+          setImmediate(() => socket.uncork());
           body.push(message);
           body.push(null);
         });
