@@ -36,7 +36,7 @@ function markOf(field: string, count: number): string {
 }
 
 const clockErrors = fc.constantFrom(0, 0, 3 * MINUTE, -3 * MINUTE, DAY, -DAY, YEAR, -YEAR);
-const target = fc.nat(TARGETS.length - 1);
+const target = fc.oneof(fc.constant(0), fc.nat(TARGETS.length - 1));
 const stepOf = (action: string, more = {}) =>
   fc.record({ action: fc.constant(action), phone: fc.nat(2), pause: fc.constantFrom(10_000, 10_000, DAY), ...more });
 const MISHAPS = ['offline', 'lost reply', 'sent twice', 'arrives late', 'edit meanwhile'];
@@ -46,7 +46,14 @@ const steps = fc.array(
     { weight: 10, arbitrary: stepOf('edit', { target }) },
     { weight: 2, arbitrary: stepOf('delete', { target }) },
     { weight: 4, arbitrary: stepOf('sync') },
-    { weight: 6, arbitrary: stepOf('troubled sync', { mishap: fc.constantFrom(...MISHAPS), call: fc.nat(2), target }) },
+    {
+      weight: 6,
+      arbitrary: stepOf('troubled sync', {
+        mishap: fc.constantFrom(...MISHAPS),
+        call: fc.constantFrom(0, 1, 1, 2),
+        target,
+      }),
+    },
     { weight: 3, arbitrary: stepOf('die while syncing', { writes: fc.nat(14) }) },
     { weight: 2, arbitrary: stepOf('replay', { upload: fc.nat() }) },
     { weight: 1, arbitrary: stepOf('restart') },
@@ -92,7 +99,7 @@ async function story(errors: number[], script) {
   phones.forEach((phone, index) => (phone.clockError = errors[index]));
 
   /** Every edit that the app acknowledged, in true order, with the mark that it replaced on its phone. */
-  const history = TARGETS.map(() => [] as { mark: string; replaced?: string }[]);
+  const history = TARGETS.map(() => [] as { phone: Phone; mark: string; replaced?: string }[]);
   /** The clock was set between an edit and its sync, so nothing can know when that edit was made. */
   const undatable = new Set<number>();
   const uploads: (() => Promise<unknown>)[] = [];
@@ -113,7 +120,7 @@ async function story(errors: number[], script) {
     if (kind === 'settings') await phone.changeSettings({ reminderTime: mark });
     else if (remove) await phone.editor.remove(kind, id);
     else await phone.save(kind, { ...fields, [field]: mark }, id);
-    history[index].push({ mark: markOn(phone, index), replaced });
+    history[index].push({ phone, mark: markOn(phone, index), replaced });
   }
 
   async function troubledSync(phone: Phone, step) {
@@ -125,10 +132,21 @@ async function story(errors: number[], script) {
       'arrives late': (call) => (call.route === 'PUT /sync' ? offline(call) : call.send()),
       'edit meanwhile': (call) => call.send().finally(() => edit(phone, step.target)),
     };
+    await edit(phone, step.target);
+    letPass(step.pause);
     let calls = 0;
     phone.link = (call) => (calls++ === step.call ? mishaps[step.mishap] : online)(call);
     await phone.sync().catch((error) => expect(error.code).toBe('offline'));
     phone.link = online;
+  }
+
+  /** Checked after every step, since a further edit would hide the loss. */
+  function expectNewestEditsToStand() {
+    history.forEach((made, index) => {
+      const newest = made.at(-1);
+      if (newest && !TARGETS[index].cascades && !undatable.has(index))
+        expect(markOn(newest.phone, index)).toBe(newest.mark);
+    });
   }
 
   for (const step of script) {
@@ -150,6 +168,7 @@ async function story(errors: number[], script) {
       phone.clockError = step.error;
       TARGETS.forEach(({ kind, id }, index) => phone.store.entries()[kind].get(id)?.draft && undatable.add(index));
     }
+    expectNewestEditsToStand();
     uploads.push(...phone.calls.splice(0).flatMap(({ route, send }) => (route === 'PUT /sync' ? send : [])));
   }
 
@@ -166,7 +185,7 @@ async function story(errors: number[], script) {
     if (TARGETS[index].cascades) return;
     const standing = markOn(phones[0], index);
     if (!undatable.has(index)) return expect(standing).toBe(made.at(-1)?.mark);
-    // Even then, what stands is an edit that no other was made on top of.
+    // For an undatable record, what stands is an edit that no other was made on top of.
     expect(made.map(({ mark }) => mark)).toContain(standing);
     if (standing !== 'deleted') expect(made.map(({ replaced }) => replaced)).not.toContain(standing);
   });

@@ -30,7 +30,8 @@ export const account = defineText(
     },
     lapsed: {
       title: 'Please sign in again',
-      message: 'Your records and reminders are safe on this phone. They are not being backed up until you sign in.',
+      message:
+        'Your records and reminders are safe on this phone. Until you sign in, nothing is backed up and service e-mails may be paused.',
       later: 'Not now',
     },
     reset: {
@@ -113,7 +114,8 @@ export const account = defineText(
     },
     lapsed: {
       title: 'もう一度ログインしてください',
-      message: '記録と通知はこの端末に残っています。ログインするまで、バックアップは行われません。',
+      message:
+        '記録と通知はこの端末に残っています。ログインするまで、バックアップは行われず、案内メールも止まることがあります。',
       later: 'あとで',
     },
     reset: {
