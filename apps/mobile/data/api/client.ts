@@ -3,6 +3,12 @@ import type { ZodType } from 'zod';
 import { errorBodySchema, type ErrorCode } from '@memorial/core';
 import type { SessionKeeper } from '../account/session';
 
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    sentAt?: number;
+  }
+}
+
 export const TIMEOUT_MS = 10_000;
 
 /** Every failed call. It carries a code and nothing that the user typed, so it is safe to report. */
@@ -27,8 +33,13 @@ export class ApiTimeout extends ApiFailure {
 export const failureCode = (error: unknown): ApiFailure['code'] | undefined =>
   error instanceof ApiFailure ? error.code : undefined;
 
-function failureOf({ response, code }: AxiosError): ApiFailure {
-  if (!response) return code === 'ETIMEDOUT' ? new ApiTimeout() : new ApiFailure('offline');
+// React Native on Android ends a call that takes too long with a plain network error, so only the clock can tell.
+const timedOut = ({ code, config }: AxiosError): boolean =>
+  code === 'ETIMEDOUT' || Date.now() - (config?.sentAt ?? Infinity) >= (config?.timeout ?? 0);
+
+function failureOf(error: AxiosError): ApiFailure {
+  const { response } = error;
+  if (!response) return timedOut(error) ? new ApiTimeout() : new ApiFailure('offline');
   const refusal = errorBodySchema.safeParse(response.data).data?.error;
   if (refusal) return new ApiFailure(refusal.code as ErrorCode, refusal.field);
   // A download's refusal arrives as bytes, and a proxy's as a page.
@@ -70,6 +81,7 @@ export function createApiClient({ baseUrl, session, adapter }: ClientParts): Axi
     // Public calls must work while the token cannot be read.
     const token = await session.token().catch(() => undefined);
     if (token) request.headers.Authorization ??= BEARER + token;
+    request.sentAt = Date.now();
     return request;
   });
   client.interceptors.response.use(undefined, async (error: unknown) => {
