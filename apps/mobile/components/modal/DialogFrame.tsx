@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Panel } from '@/components/layout/Panel';
 import { Words } from '@/components/text/Words';
 import { tw } from '@/constants/theme';
+import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -13,8 +14,12 @@ interface Props {
 /** A panel over the dimmed screen. */
 export function DialogFrame({ title, onDismiss, children }: Props): ReactElement {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <ScrollView style={tw`bg-ground/80`} contentContainerStyle={tw`grow items-center justify-center px-5 py-16`}>
+    <Overlay label={title} onDismiss={onDismiss}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={tw`bg-ground/80`}
+        contentContainerStyle={tw`grow items-center justify-center px-5 py-16`}
+      >
         <Panel style={tw`w-full max-w-[400px] p-5`}>
           <Words type="heading" role="heading" center>
             {title}
@@ -22,6 +27,6 @@ export function DialogFrame({ title, onDismiss, children }: Props): ReactElement
           {children}
         </Panel>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
