@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { RoundButton } from '@/components/button/RoundButton';
+import { KeepInView } from '@/components/layout/ScrollingPage';
 import { Words } from '@/components/text/Words';
 import { colors, glow, tw } from '@/constants/theme';
 import { useTypeStyle } from '@/hooks/useTypeStyle';
@@ -30,8 +31,12 @@ export function PillInput({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const border = error ? 'error' : focused ? 'link' : 'accent';
+  const box = useRef<View>(null);
+  const keepInView = useContext(KeepInView);
+  useEffect(() => (focused ? keepInView(box) : undefined), [focused, keepInView]);
+
   return (
-    <View style={tw`gap-1`}>
+    <View ref={box} onLayout={focused ? () => keepInView(box) : undefined} style={tw`gap-1`}>
       <Words tone="secondary">{label}</Words>
       <View
         style={[tw`flex-row items-center rounded-[25px] border border-${border} bg-deep pr-1`, focused && glow.soft]}
@@ -53,7 +58,8 @@ export function PillInput({
           }}
           style={[
             tw`min-h-12 min-w-0 flex-1 py-2 pl-5 pr-2 text-body`,
-            props.multiline && tw`min-h-28 py-3`,
+            // Longer text scrolls inside, where the system follows the cursor.
+            props.multiline && tw`max-h-44 min-h-28 py-3`,
             typeStyle,
             // The pill's own border shows the focus.
             { outlineStyle: 'solid', outlineWidth: 0 },

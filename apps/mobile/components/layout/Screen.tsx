@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/background/Backdrop';
 import { HeaderPill } from '@/components/navigation/HeaderPill';
 import { tw } from '@/constants/theme';
+import { ScrollingPage } from './ScrollingPage';
 
 /** The padding that keeps content clear of the floating tab bar and the home bar. */
 export function useContentPadding(): ViewStyle {
@@ -33,13 +34,7 @@ export function Screen({ title, actions, scroll = true, children }: Props): Reac
         style={[tw`w-full max-w-[600px] flex-1 self-center`, { paddingTop: top + 10 }]}
       >
         <HeaderPill title={title} actions={actions} />
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={[tw`gap-4`, padding]}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {scroll ? <ScrollingPage contentContainerStyle={[tw`gap-4`, padding]}>{children}</ScrollingPage> : children}
       </KeyboardAvoidingView>
     </View>
   );
