@@ -6,6 +6,7 @@ import { createReminderKeeper } from '@/data/reminders/keeper';
 import { scheduler } from '@/device/scheduler';
 import { slowReminders } from '../../../packages/core/test/support/day-by-day';
 import {
+  boot,
   cancelScheduledNotificationAsync as cancelCall,
   deliverDue,
   getAllScheduledNotificationsAsync as listCall,
@@ -183,6 +184,21 @@ it(onAndroid ? 'sets the alarms again at launch, after a force stop' : 'sets not
 
   expect(scheduleCall).toHaveBeenCalledTimes(onAndroid ? 60 : 0);
   expect(shownAt()).toEqual(['2027-03-02 08:00']);
+});
+
+it('doubles no reminder that fired before the phone was switched off, and gives the next', async () => {
+  await register('2024-01-02');
+  await launch().rebuild();
+  setClock('2027-03-02', '08:00');
+  await deliverDue();
+  if (onAndroid) loseAlarms();
+  setClock('2027-03-02', '08:30');
+  await boot();
+  await launch().rebuild();
+  setClock('2027-04-03', '00:00');
+  await deliverDue();
+
+  expect(shownAt()).toEqual(['2027-03-02 08:00', '2027-04-02 08:00']);
 });
 
 it.each([1, 5, 20])('misses and doubles no day in 33 years for %i people', async (count) => {

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { typedTime } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
@@ -45,6 +46,11 @@ export function ReminderTimeForm(): ReactElement {
       <Words type="small" tone="secondary">
         {t('settings.timeNote')}
       </Words>
+      {Platform.OS === 'android' && (
+        <Words type="small" tone="secondary">
+          {t('settings.switchedOffNote')}
+        </Words>
+      )}
     </>
   );
 }

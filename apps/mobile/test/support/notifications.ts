@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
 
 /**
- * Stands in for expo-notifications, after its Swift and Kotlin source: iOS keeps the soonest 64, rejects a past date
- * and hides the date of a trigger; Android drops a past date, needs a channel and lists requests whose alarms are gone.
+ * Stands in for expo-notifications, after its Swift and Kotlin source: iOS keeps the soonest 64, cuts a date to whole
+ * seconds, rejects a past one and hides the date of a trigger; Android drops a past date, needs a channel and lists
+ * requests whose alarms are gone.
  */
 const IOS_CAP = 64;
 const isAndroid = Platform.OS === 'android';
@@ -59,6 +60,15 @@ export async function deliverDue({ appIsOpen = false } = {}) {
 /** What a force stop or the pause of an unused app does on Android. */
 export const loseAlarms = () => system.pending.forEach((entry) => (entry.armed = false));
 
+/** Switching the phone on. Android sets the alarms that lie ahead again, and forgets the others unshown. */
+export async function boot() {
+  for (const entry of isAndroid ? pendingInOrder() : []) {
+    if (entry.at < Date.now()) system.pending.delete(entry.id);
+    else entry.armed = true;
+  }
+  await deliverDue();
+}
+
 /** With the app closed, the tap waits to be read at launch. */
 export function tapNotification(entry) {
   system.lastResponse = { actionIdentifier: DEFAULT_ACTION_IDENTIFIER, notification: { request: listed(entry) } };
@@ -73,8 +83,8 @@ export async function schedule({ identifier: id = `${Math.random()}`, content, t
     return id;
   }
   if (trigger.type !== 'date') throw new Error('Only date triggers work on both systems');
-  const at = Number(trigger.date);
-  if (at <= Date.now()) {
+  const at = isAndroid ? Number(trigger.date) : Math.floor(trigger.date / 1000) * 1000;
+  if (isAndroid ? at < Date.now() : at <= Date.now()) {
     if (!isAndroid) throw new Error('time interval must be greater than 0');
     system.pending.delete(id);
     return id;
