@@ -15,7 +15,11 @@ if (!host) {
 const { url, inboxUrl } = await startLocalBackend({ HOST: host });
 console.log(`\n  API    ${url}  (open to this network)\n  Inbox  ${inboxUrl}\n`);
 
-const expo = spawn(process.execPath, [EXPO_CLI, 'start', ...process.argv.slice(2)], {
+// Given a platform, Expo builds the app itself and installs it. Otherwise it serves the bundle to Expo Go.
+const args = process.argv.slice(2);
+const command = args[0] === 'android' || args[0] === 'ios' ? [`run:${args.shift()}`, '--device'] : ['start', '--go'];
+
+const expo = spawn(process.execPath, [EXPO_CLI, ...command, ...args], {
   ...expoOptions({ PUBLIC_URL: process.env.PUBLIC_URL ?? url }),
   stdio: 'inherit',
 });

@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#050D24' },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // WRITE_EXTERNAL_STORAGE stays: before Android 10 the picker cannot open the camera without it.
@@ -54,6 +55,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: GROUND }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    // Listed before expo-notifications, so that it runs after it.
+    './plugins/without-remote-push',
     ['expo-notifications', { icon: './assets/notification.png', color: '#004CFF' }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],

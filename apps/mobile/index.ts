@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 // Before the rest, so that an error while the rest loads is reported too.
 import '@/context/diagnostics-at-launch';
+// The system may start the bundle for the task alone, and unregisters a task that is not defined by then.
+import '@/context/background';
 import { Root } from '@/app/Root';
 
 registerRootComponent(Root);
