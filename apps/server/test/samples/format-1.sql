@@ -116,7 +116,9 @@ CREATE PROCEDURE public.grant_staff_access()
     AS $$
 begin
   grant usage on schema staff to memorial_staff;
-  grant execute on all functions in schema staff to memorial_staff;
+  grant execute on function
+    staff.today, staff.issue_qr, staff.reset_qr, staff.publish_announcement, staff.publish_coupon, staff.suspend_member
+  to memorial_staff;
   grant select on all tables in schema staff to memorial_staff;
   grant update, delete on staff.announcements, staff.coupons to memorial_staff;
   alter default privileges in schema staff grant select on tables to memorial_staff;
@@ -151,9 +153,6 @@ declare
 begin
   if death_date > staff.today() then
     raise exception 'The death date may not be in the future.';
-  end if;
-  if expires_at < staff.today() then
-    raise exception 'The code would already have expired.';
   end if;
   if jsonb_typeof(services) <> 'array' or exists (
     select from jsonb_array_elements(services) service
@@ -945,7 +944,7 @@ ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextva
 
 COPY drizzle.__drizzle_migrations (id, hash, created_at) FROM stdin;
 1	e4021a8b74c69bc8fc1d57d9ee82a2f26113bdfaf1836539b169780190efac1e	1767225600000
-2	c2e691de1065aafe910a6e6abd24f5676905254d379087dc89458cee09489684	1767225601000
+2	96cdea7d871d8951f81574c14ad7fa2941a27bb78e7331a0db69291d17b1c2db	1767225601000
 3	c258c716bbb474a5b46ed2c6aaf9a74ed8e130f25d34e92848f72cdb1622439b	1767225602000
 4	ceac922f4a9b44f778ec3e8ae7f9ac1f749e46dd9eaaccfbf62a95fb0a452966	1767225603000
 \.
@@ -975,32 +974,32 @@ COPY pgboss.jaf3db6bee9ac29c52eaf1a90549e269a96e0adc6468e46541db5e24b (id, name,
 \.
 
 COPY pgboss.jb6220a3e42deb0ce83e3a862c701ab5265699b54a957d0577b664756 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-f02b608d-5579-4de7-9a06-1d7d4ee9f9df	confirmation-mail	0	{"accountId": "1881359d-7782-4cdd-96b1-8dbb54e966cd"}	created	10	0	15	t	2027-01-06 06:01:40.723002+00	\N	\N	\N	00:15:00	2027-01-06 06:01:40.723002+00	\N	2027-01-20 06:01:40.723002+00	\N	\N	standard
+da0133a4-74b2-4aed-b0c7-463b81d8a7c1	confirmation-mail	0	{"accountId": "95778e74-aec5-4dbf-bd84-62544101aff1"}	created	10	0	15	t	2027-01-06 06:27:39.343979+00	\N	\N	\N	00:15:00	2027-01-06 06:27:39.343979+00	\N	2027-01-20 06:27:39.343979+00	\N	\N	standard
 \.
 
 COPY pgboss.je13fedf89db4ea4738abb247e4f644c6cc81175c08d73fabe3246f89 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-confirmation-mail	standard	10	15	t	\N	\N	\N	jb6220a3e42deb0ce83e3a862c701ab5265699b54a957d0577b664756	2027-01-06 06:01:40.324111+00	2027-01-06 06:01:40.324111+00
-reset-mail	standard	5	15	t	\N	\N	\N	j9f29cb3f3fe4e5adf4820b5e0da8f473f82552ba5d3ea3ad09206d77	2027-01-06 06:01:40.330994+00	2027-01-06 06:01:40.330994+00
-send-mail	short	0	15	t	\N	\N	\N	j725c8c79f17e195898cb956859df21df462cb2f8fabedc4b86291966	2027-01-06 06:01:40.336419+00	2027-01-06 06:01:40.336419+00
-sweep-mail-allowances	short	0	15	t	\N	\N	\N	je13fedf89db4ea4738abb247e4f644c6cc81175c08d73fabe3246f89	2027-01-06 06:01:40.359453+00	2027-01-06 06:01:40.359453+00
-sweep-photos	short	0	15	t	\N	\N	\N	j244c57340791ffb058ab0e43e10a7d288a4ee534372816274a35d84e	2027-01-06 06:01:40.365668+00	2027-01-06 06:01:40.365668+00
-sweep-secrets	short	0	15	t	\N	\N	\N	j5a2e5d8b90076209bd954b911e184ce739bc3642e1fd38c0f101d3a6	2027-01-06 06:01:40.371781+00	2027-01-06 06:01:40.371781+00
-expire-reports	short	0	15	t	\N	\N	\N	j055ea9ae0bf450804f6d4364cec1b95e609118d9349ee0d592b8ab31	2027-01-06 06:01:40.377732+00	2027-01-06 06:01:40.377732+00
-forget-qr-people	short	0	15	t	\N	\N	\N	jaf3db6bee9ac29c52eaf1a90549e269a96e0adc6468e46541db5e24b	2027-01-06 06:01:40.383433+00	2027-01-06 06:01:40.383433+00
-sweep-throttles	short	0	15	t	\N	\N	\N	ja02d28bf6408a0d9af02b0b3fd097a8d058c9f61b77b7acaea45a42f	2027-01-06 06:01:40.389365+00	2027-01-06 06:01:40.389365+00
+confirmation-mail	standard	10	15	t	\N	\N	\N	jb6220a3e42deb0ce83e3a862c701ab5265699b54a957d0577b664756	2027-01-06 06:27:38.971991+00	2027-01-06 06:27:38.971991+00
+reset-mail	standard	5	15	t	\N	\N	\N	j9f29cb3f3fe4e5adf4820b5e0da8f473f82552ba5d3ea3ad09206d77	2027-01-06 06:27:38.981629+00	2027-01-06 06:27:38.981629+00
+send-mail	short	0	15	t	\N	\N	\N	j725c8c79f17e195898cb956859df21df462cb2f8fabedc4b86291966	2027-01-06 06:27:38.988984+00	2027-01-06 06:27:38.988984+00
+sweep-mail-allowances	short	0	15	t	\N	\N	\N	je13fedf89db4ea4738abb247e4f644c6cc81175c08d73fabe3246f89	2027-01-06 06:27:39.014546+00	2027-01-06 06:27:39.014546+00
+sweep-photos	short	0	15	t	\N	\N	\N	j244c57340791ffb058ab0e43e10a7d288a4ee534372816274a35d84e	2027-01-06 06:27:39.022796+00	2027-01-06 06:27:39.022796+00
+sweep-secrets	short	0	15	t	\N	\N	\N	j5a2e5d8b90076209bd954b911e184ce739bc3642e1fd38c0f101d3a6	2027-01-06 06:27:39.030635+00	2027-01-06 06:27:39.030635+00
+expire-reports	short	0	15	t	\N	\N	\N	j055ea9ae0bf450804f6d4364cec1b95e609118d9349ee0d592b8ab31	2027-01-06 06:27:39.038245+00	2027-01-06 06:27:39.038245+00
+forget-qr-people	short	0	15	t	\N	\N	\N	jaf3db6bee9ac29c52eaf1a90549e269a96e0adc6468e46541db5e24b	2027-01-06 06:27:39.044722+00	2027-01-06 06:27:39.044722+00
+sweep-throttles	short	0	15	t	\N	\N	\N	ja02d28bf6408a0d9af02b0b3fd097a8d058c9f61b77b7acaea45a42f	2027-01-06 06:27:39.05101+00	2027-01-06 06:27:39.05101+00
 \.
 
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
-send-mail	* * * * *	UTC	\N	{}	2027-01-06 06:01:40.358394+00	2027-01-06 06:01:40.358394+00
-sweep-mail-allowances	11 18 * * *	UTC	\N	{}	2027-01-06 06:01:40.365106+00	2027-01-06 06:01:40.365106+00
-sweep-photos	20 18 * * *	UTC	\N	{}	2027-01-06 06:01:40.371259+00	2027-01-06 06:01:40.371259+00
-sweep-secrets	13 * * * *	UTC	\N	{}	2027-01-06 06:01:40.377203+00	2027-01-06 06:01:40.377203+00
-expire-reports	23 * * * *	UTC	\N	{}	2027-01-06 06:01:40.382948+00	2027-01-06 06:01:40.382948+00
-forget-qr-people	23 18 * * *	UTC	\N	{}	2027-01-06 06:01:40.388889+00	2027-01-06 06:01:40.388889+00
-sweep-throttles	7 * * * *	UTC	\N	{}	2027-01-06 06:01:40.394612+00	2027-01-06 06:01:40.394612+00
+send-mail	* * * * *	UTC	\N	{}	2027-01-06 06:27:39.013411+00	2027-01-06 06:27:39.013411+00
+sweep-mail-allowances	11 18 * * *	UTC	\N	{}	2027-01-06 06:27:39.02218+00	2027-01-06 06:27:39.02218+00
+sweep-photos	20 18 * * *	UTC	\N	{}	2027-01-06 06:27:39.030034+00	2027-01-06 06:27:39.030034+00
+sweep-secrets	13 * * * *	UTC	\N	{}	2027-01-06 06:27:39.037661+00	2027-01-06 06:27:39.037661+00
+expire-reports	23 * * * *	UTC	\N	{}	2027-01-06 06:27:39.044214+00	2027-01-06 06:27:39.044214+00
+forget-qr-people	23 18 * * *	UTC	\N	{}	2027-01-06 06:27:39.050419+00	2027-01-06 06:27:39.050419+00
+sweep-throttles	7 * * * *	UTC	\N	{}	2027-01-06 06:27:39.057158+00	2027-01-06 06:27:39.057158+00
 \.
 
 COPY pgboss.subscription (event, name, created_on, updated_on) FROM stdin;
@@ -1011,35 +1010,35 @@ COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
 \.
 
 COPY public.accounts (id, email, password_hash, language, email_confirmed_at, created_at) FROM stdin;
-1881359d-7782-4cdd-96b1-8dbb54e966cd	sample@example.com	$argon2id$v=19$m=19456,t=2,p=1$PHWWdxDRgiaolSl62vglLg$gd2cskxveXQZg68nE61sjWOKNTKrTClTEwYBV0uRSJ0	ja	\N	2027-01-06 06:01:40.716+00
+95778e74-aec5-4dbf-bd84-62544101aff1	sample@example.com	$argon2id$v=19$m=19456,t=2,p=1$5bV4dSeNlI67X6i3119LDA$R0hsA/RIl+savCPHG9st1I1zLRhrpCbF1uIqL9eD9bc	ja	\N	2027-01-06 06:27:39.336+00
 \.
 
 COPY public.announcements (id, title, body, published_at) FROM stdin;
-2de48228-eeee-450a-a959-3e299b18a0ad	Sample	Sample text	2027-01-06 06:01:40.988+00
+69c969b8-e8b9-474b-bd47-d366094fcf51	Sample	Sample text	2027-01-06 06:27:39.577+00
 \.
 
 COPY public.coupons (id, shop_name, offer, code, valid_from, valid_to) FROM stdin;
-513c8a99-8796-4a47-8af7-c92402c8be77	Sample shop	10% off	SAMPLE	2027-01-06	2999-12-31
+aa48beaa-2721-4eb0-ba9c-cfeb0af94e70	Sample shop	10% off	SAMPLE	2027-01-06	2999-12-31
 \.
 
 COPY public.fault_reports (id, install_id, happened_at, received_at, code, error_class, refusal, frames, screen, app_version, os, os_version, trail) FROM stdin;
-c585ec52-9166-4c95-bc7a-adc82fbeef38	ef7a7fa5-498c-47cd-82ff-1c508a9a88fa	2027-01-06 06:01:40.99+00	2027-01-06 06:01:40.997+00	fatal-error	TypeError	\N	{main:1:4711,main:1:815}	Home	1.0.0	android	14	{launch,Home}
+6ce378a3-e66a-461b-a346-da536a319f6d	bb9f9b96-550e-4a76-be73-5f9155fc9122	2027-01-06 06:27:39.577+00	2027-01-06 06:27:39.584+00	fatal-error	TypeError	\N	{main:1:4711,main:1:815}	Home	1.0.0	android	14	{launch,Home}
 \.
 
 COPY public.mail_allowances (account_id, day, used) FROM stdin;
-1881359d-7782-4cdd-96b1-8dbb54e966cd	2056-01-25	1
+95778e74-aec5-4dbf-bd84-62544101aff1	2056-01-25	1
 \.
 
 COPY public.mail_deliveries (id, account_id, service_id, deceased_id, address, revision, kind, state, cause, at, moment, deadline, attempts, tried_at, in_doubt, counted_on, run_id, claim, unreported, created_at) FROM stdin;
-f6eebbf1-68ab-4d25-bed0-e9248c78da75	1881359d-7782-4cdd-96b1-8dbb54e966cd	c6af6060-66dc-4e1c-9ff2-9ad75ab34087	7992077c-c51f-4b4e-940f-9b6f3940be42	relative@example.com	0	invitation	waiting	\N	2073-01-23 22:30:00+00	2073-01-23 22:30:00+00	2073-01-31 15:00:00+00	0	\N	f	\N	\N	0	f	2027-01-06 06:01:40.772+00
-73e4e67d-71ba-4012-938c-4211c4b77e0d	1881359d-7782-4cdd-96b1-8dbb54e966cd	4cadf248-b692-4216-9f60-0521ff50ce2d	7992077c-c51f-4b4e-940f-9b6f3940be42	relative@example.com	0	invitation	sent	\N	2056-01-25 00:00:00+00	2056-01-23 22:30:00+00	2056-01-31 01:00:00+00	0	\N	f	2056-01-25	\N	1	f	2027-01-06 06:01:40.772+00
+0b91e7e7-da7b-45c7-8c71-a768fd789040	95778e74-aec5-4dbf-bd84-62544101aff1	43757f01-0e6c-49dd-8327-6a20bdf0e93b	9fde486c-f9ff-41d7-911d-817454922edf	relative@example.com	0	invitation	waiting	\N	2073-01-23 22:30:00+00	2073-01-23 22:30:00+00	2073-01-31 15:00:00+00	0	\N	f	\N	\N	0	f	2027-01-06 06:27:39.386+00
+05d25ec9-854b-4358-98e0-710c0f5089bf	95778e74-aec5-4dbf-bd84-62544101aff1	0c3569e6-cb5d-469e-ac91-f22b0f685aad	9fde486c-f9ff-41d7-911d-817454922edf	relative@example.com	0	invitation	sent	\N	2056-01-25 00:00:00+00	2056-01-23 22:30:00+00	2056-01-31 01:00:00+00	0	\N	f	2056-01-25	\N	1	f	2027-01-06 06:27:39.386+00
 \.
 
 COPY public.mail_notices (account_id, request_id, service_id, revision, digest, content) FROM stdin;
 \.
 
 COPY public.mail_runs (id, started_at, seen_at, finished_at, paused_since, sent, relay_fault) FROM stdin;
-533ad138-7ddb-4ea4-915c-081f9b6eb669	2027-01-06 06:01:40.787+00	2027-01-06 06:01:40.975+00	2027-01-06 06:01:40.975+00	\N	1	\N
+4296f07e-a0c7-4e1e-a317-4f0860f8b576	2027-01-06 06:27:39.401+00	2027-01-06 06:27:39.569+00	2027-01-06 06:27:39.569+00	\N	1	\N
 \.
 
 COPY public.mail_stops (account_id, address) FROM stdin;
@@ -1049,53 +1048,53 @@ COPY public.mailed_secrets (secret_hash, account_id, purpose, expires_at) FROM s
 \.
 
 COPY public.members (account_id, member_no, full_name, reading, phone, birth_date, consent_at, status) FROM stdin;
-1881359d-7782-4cdd-96b1-8dbb54e966cd	10000001	山田 花子	やまだ はなこ	09012345678	1950-04-01	2027-01-06 06:01:40.716+00	active
+95778e74-aec5-4dbf-bd84-62544101aff1	10000001	山田 花子	やまだ はなこ	09012345678	1950-04-01	2027-01-06 06:27:39.336+00	active
 \.
 
 COPY public.photos (account_id, id, jpeg, unused_since) FROM stdin;
-1881359d-7782-4cdd-96b1-8dbb54e966cd	5142305a-2f97-4ebb-a48e-d6a3891a181d	\\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000607ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008d0155197fffd9	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	ec74b861-ef28-4866-bb03-e188ff6b7d73	\\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000607ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008d0155197fffd9	\N
 \.
 
 COPY public.qr_codes (code, issued_at, expires_at, redeemed_at, redeemed_by) FROM stdin;
-f86a8ae4c093ec5166ecc683a17ac81f	2027-01-06 06:01:40.985+00	2999-12-31	\N	\N
+c7e99f9720f543b93d69bd32aeb12e23	2027-01-06 06:27:39.575+00	2999-12-31	\N	\N
 \.
 
 COPY public.qr_people (code, name, reading, posthumous_name, birth_date, death_date, deceased_id) FROM stdin;
-f86a8ae4c093ec5166ecc683a17ac81f	佐藤 一郎	\N	\N	\N	2020-04-01	\N
+c7e99f9720f543b93d69bd32aeb12e23	佐藤 一郎	\N	\N	\N	2020-04-01	\N
 \.
 
 COPY public.qr_services (code, "position", title, date, venue) FROM stdin;
 \.
 
 COPY public.records (account_id, kind, id, seq, updated_at, deleted, data, future_stamp) FROM stdin;
-1881359d-7782-4cdd-96b1-8dbb54e966cd	settings	settings	1	2027-01-06 06:01:40.765+00	f	{"id": "settings", "deleted": false, "language": "ja", "monthlyOn": true, "updatedAt": "2027-01-06T06:01:40.765Z", "servicesOn": true, "reminderTime": "07:30", "anniversaryOn": true}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	deceased	7992077c-c51f-4b4e-940f-9b6f3940be42	2	2027-01-06 06:01:40.765+00	f	{"id": "7992077c-c51f-4b4e-940f-9b6f3940be42", "name": "神田 𠮷郎", "notes": "Sample notes", "source": "manual", "deleted": false, "ownerId": "1881359d-7782-4cdd-96b1-8dbb54e966cd", "reading": "かんだ よしろう", "photoUrl": "/media/5142305a-2f97-4ebb-a48e-d6a3891a181d", "birthDate": "1940-05-01", "deathDate": "2024-01-31", "updatedAt": "2027-01-06T06:01:40.765Z"}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	deceased	c449977f-ba7a-4d67-bd5c-c2e2262e3c7e	3	2027-01-06 06:01:40.766+00	t	{"id": "c449977f-ba7a-4d67-bd5c-c2e2262e3c7e", "deleted": true, "updatedAt": "2027-01-06T06:01:40.766Z"}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	services	c6af6060-66dc-4e1c-9ff2-9ad75ab34087	5	2027-01-06 06:01:40.765+00	f	{"id": "c6af6060-66dc-4e1c-9ff2-9ad75ab34087", "date": "2073-01-31", "title": "五十回忌", "status": "planned", "deleted": false, "leadDays": 7, "updatedAt": "2027-01-06T06:01:40.765Z", "deceasedId": "7992077c-c51f-4b4e-940f-9b6f3940be42", "emailSentAt": null}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	notifyEmails	1e92ba1d-c000-423f-93f2-e7e11815eb34	6	2027-01-06 06:01:40.765+00	f	{"id": "1e92ba1d-c000-423f-93f2-e7e11815eb34", "address": "relative@example.com", "deleted": false, "updatedAt": "2027-01-06T06:01:40.765Z", "deceasedId": "7992077c-c51f-4b4e-940f-9b6f3940be42"}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	treeMembers	d3ad1b5d-db00-4d27-a969-6426e150b8a9	7	2027-01-06 06:01:40.765+00	f	{"id": "d3ad1b5d-db00-4d27-a969-6426e150b8a9", "name": "山田 一郎", "gender": "unspecified", "deleted": false, "ownerId": "1881359d-7782-4cdd-96b1-8dbb54e966cd", "updatedAt": "2027-01-06T06:01:40.765Z", "deceasedId": "7992077c-c51f-4b4e-940f-9b6f3940be42"}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	treeMembers	6d1c2960-10f0-4666-bb0a-023f51dcabc1	8	2027-01-06 06:01:40.765+00	f	{"id": "6d1c2960-10f0-4666-bb0a-023f51dcabc1", "name": "山田 一郎", "gender": "f", "deleted": false, "ownerId": "1881359d-7782-4cdd-96b1-8dbb54e966cd", "updatedAt": "2027-01-06T06:01:40.765Z"}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	treeLinks	6c45921d-252a-4cad-80f6-f8a16d7a7f78	9	2027-01-06 06:01:40.765+00	f	{"id": "6c45921d-252a-4cad-80f6-f8a16d7a7f78", "toId": "6d1c2960-10f0-4666-bb0a-023f51dcabc1", "type": "parent", "fromId": "d3ad1b5d-db00-4d27-a969-6426e150b8a9", "deleted": false, "updatedAt": "2027-01-06T06:01:40.765Z"}	\N
-1881359d-7782-4cdd-96b1-8dbb54e966cd	services	4cadf248-b692-4216-9f60-0521ff50ce2d	10	2027-01-06 06:01:40.765+00	f	{"id": "4cadf248-b692-4216-9f60-0521ff50ce2d", "date": "2056-01-31", "time": "10:00", "title": "三十三回忌", "status": "planned", "deleted": false, "leadDays": 7, "updatedAt": "2027-01-06T06:01:40.765Z", "deceasedId": "7992077c-c51f-4b4e-940f-9b6f3940be42", "emailSentAt": "2056-01-25T00:00:00.000Z"}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	settings	settings	1	2027-01-06 06:27:39.379+00	f	{"id": "settings", "deleted": false, "language": "ja", "monthlyOn": true, "updatedAt": "2027-01-06T06:27:39.379Z", "servicesOn": true, "reminderTime": "07:30", "anniversaryOn": true}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	deceased	9fde486c-f9ff-41d7-911d-817454922edf	2	2027-01-06 06:27:39.379+00	f	{"id": "9fde486c-f9ff-41d7-911d-817454922edf", "name": "神田 𠮷郎", "notes": "Sample notes", "source": "manual", "deleted": false, "ownerId": "95778e74-aec5-4dbf-bd84-62544101aff1", "reading": "かんだ よしろう", "photoUrl": "/media/ec74b861-ef28-4866-bb03-e188ff6b7d73", "birthDate": "1940-05-01", "deathDate": "2024-01-31", "updatedAt": "2027-01-06T06:27:39.379Z"}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	deceased	d84d7d3b-07d4-4f2e-a2e5-489b91d4277e	3	2027-01-06 06:27:39.38+00	t	{"id": "d84d7d3b-07d4-4f2e-a2e5-489b91d4277e", "deleted": true, "updatedAt": "2027-01-06T06:27:39.380Z"}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	services	43757f01-0e6c-49dd-8327-6a20bdf0e93b	5	2027-01-06 06:27:39.379+00	f	{"id": "43757f01-0e6c-49dd-8327-6a20bdf0e93b", "date": "2073-01-31", "title": "五十回忌", "status": "planned", "deleted": false, "leadDays": 7, "updatedAt": "2027-01-06T06:27:39.379Z", "deceasedId": "9fde486c-f9ff-41d7-911d-817454922edf", "emailSentAt": null}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	notifyEmails	6945e06d-7266-46c6-9443-5b5d93f40c0a	6	2027-01-06 06:27:39.379+00	f	{"id": "6945e06d-7266-46c6-9443-5b5d93f40c0a", "address": "relative@example.com", "deleted": false, "updatedAt": "2027-01-06T06:27:39.379Z", "deceasedId": "9fde486c-f9ff-41d7-911d-817454922edf"}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	treeMembers	a932f1a5-9e58-4f57-85d0-70da7e39c875	7	2027-01-06 06:27:39.379+00	f	{"id": "a932f1a5-9e58-4f57-85d0-70da7e39c875", "name": "山田 一郎", "gender": "unspecified", "deleted": false, "ownerId": "95778e74-aec5-4dbf-bd84-62544101aff1", "updatedAt": "2027-01-06T06:27:39.379Z", "deceasedId": "9fde486c-f9ff-41d7-911d-817454922edf"}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	treeMembers	85041310-c68e-4282-864c-38dd4f0770e6	8	2027-01-06 06:27:39.379+00	f	{"id": "85041310-c68e-4282-864c-38dd4f0770e6", "name": "山田 一郎", "gender": "f", "deleted": false, "ownerId": "95778e74-aec5-4dbf-bd84-62544101aff1", "updatedAt": "2027-01-06T06:27:39.379Z"}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	treeLinks	e08cab0d-5848-4fc3-b84a-ca27b6ae80a6	9	2027-01-06 06:27:39.379+00	f	{"id": "e08cab0d-5848-4fc3-b84a-ca27b6ae80a6", "toId": "85041310-c68e-4282-864c-38dd4f0770e6", "type": "parent", "fromId": "a932f1a5-9e58-4f57-85d0-70da7e39c875", "deleted": false, "updatedAt": "2027-01-06T06:27:39.379Z"}	\N
+95778e74-aec5-4dbf-bd84-62544101aff1	services	0c3569e6-cb5d-469e-ac91-f22b0f685aad	10	2027-01-06 06:27:39.379+00	f	{"id": "0c3569e6-cb5d-469e-ac91-f22b0f685aad", "date": "2056-01-31", "time": "10:00", "title": "三十三回忌", "status": "planned", "deleted": false, "leadDays": 7, "updatedAt": "2027-01-06T06:27:39.379Z", "deceasedId": "9fde486c-f9ff-41d7-911d-817454922edf", "emailSentAt": "2056-01-25T00:00:00.000Z"}	\N
 \.
 
 COPY public.reporting_installs (id, account_id, last_report_at) FROM stdin;
-ef7a7fa5-498c-47cd-82ff-1c508a9a88fa	1881359d-7782-4cdd-96b1-8dbb54e966cd	2027-01-06 06:01:40.997+00
+bb9f9b96-550e-4a76-be73-5f9155fc9122	95778e74-aec5-4dbf-bd84-62544101aff1	2027-01-06 06:27:39.584+00
 \.
 
 COPY public.sessions (id, account_id, token_hash, phone_name, push_token, created_at, last_seen_at) FROM stdin;
-9a8b285b-9135-4389-b03b-54b2a11f3ea8	1881359d-7782-4cdd-96b1-8dbb54e966cd	IVSLOAqRayJWtqdwxz0l7JLw2tJg5CBfGlXPT4Ta-Bk	Sample phone	\N	2027-01-06 06:01:40.716+00	2027-01-06 06:01:40.716+00
+224bfe7f-232a-49a3-8807-d8f44bbb6fcc	95778e74-aec5-4dbf-bd84-62544101aff1	7JWMs0Z8zZmiPu5KhJi5PUnRGT4QuXatVdGQzHftXBo	Sample phone	\N	2027-01-06 06:27:39.336+00	2027-01-06 06:27:39.336+00
 \.
 
 COPY public.sync_marks (account_id, seq, mark) FROM stdin;
-1881359d-7782-4cdd-96b1-8dbb54e966cd	9	d24e823c7ef83b87
-1881359d-7782-4cdd-96b1-8dbb54e966cd	10	376cd9c1ae63b7a3
+95778e74-aec5-4dbf-bd84-62544101aff1	9	f401f1ce1dab8fdd
+95778e74-aec5-4dbf-bd84-62544101aff1	10	0b800625053b1cb3
 \.
 
 COPY public.throttles (key, count, ends_at) FROM stdin;
-bN8xyhxDZSDG9T4e2rGXtmQTyamtR4_v_6XMN0HxsqQ	1	2027-01-06 06:11:40.685+00
-JbBKvO6rXI9nLfxXW1vlQSOiRTM6_1I5dxk_UtP0P5Q	1	2027-01-06 07:01:40.994+00
-lujmH4wwLf8qbl8ef-0JXBzTIEkpy_74OidoWqSCBI0	1	2027-01-06 07:01:40.996+00
+bN8xyhxDZSDG9T4e2rGXtmQTyamtR4_v_6XMN0HxsqQ	1	2027-01-06 06:37:39.302+00
+JbBKvO6rXI9nLfxXW1vlQSOiRTM6_1I5dxk_UtP0P5Q	1	2027-01-06 07:27:39.581+00
+7t9nnpSaYNuJ60h22IXwWfNpY6HvHT3jBYmVUUGiVcw	1	2027-01-06 07:27:39.583+00
 \.
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 4, true);
