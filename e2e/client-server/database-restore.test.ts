@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
+import { runMail } from '../../apps/server/src/mail/run';
+import { setEmailSentAt } from '../../apps/server/src/sync/store';
 import { registration } from '../../testing/api';
 import { backUp } from '../../testing/backup';
+import { anAddress, aPerson, aService } from '../../testing/records';
 import { losingReply, newPhone, offline, online, phonesOfOneMember, syncInTurn, type Phone } from './support/phone';
 import { letPass, MINUTE, serverOnTestClock } from './support/server';
 
@@ -67,4 +70,27 @@ test('a sign-in or a whole account that is younger than the backup starts again 
     await next.signIn(credentials);
     expect([next.names(), next.photoFiles.size]).toEqual([['Taro'], 1]);
   }
+});
+
+test('a phone tells a restored database of mail that went after its backup', async () => {
+  const member = await server.join();
+  const person = aPerson();
+  const service = aService(person.id);
+  await member.push({ deceased: [person], services: [service], notifyEmails: [anAddress(person.id)] });
+  await runMail(server.context, {});
+  await server.sql(`update mail_runs set seen_at = now() - interval '1 hour'`);
+  const restore = await backUp(server);
+  const sentAt = new Date(Date.now() - 30 * MINUTE);
+  await server.context.db.transaction((tx) =>
+    setEmailSentAt(tx, [{ accountId: member.account.id, serviceId: service.id, sentAt }]),
+  );
+  const phone = await newPhone(server.url);
+  await phone.signIn(member);
+
+  const restored = await restore();
+  await runMail(restored.context, {});
+  moveTo(restored, phone);
+  await phone.signIn(member);
+  expect(await restored.sql('select state from mail_deliveries')).toEqual([{ state: 'sent_earlier' }]);
+  expect(phone.waiting()).toBe(0);
 });
