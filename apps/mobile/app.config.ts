@@ -65,6 +65,7 @@ const config: ExpoConfig = {
     'expo-background-task',
     '@react-native-community/datetimepicker',
     './plugins/with-android-storage',
+    './plugins/with-backend-address',
   ],
 };
 

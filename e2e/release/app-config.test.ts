@@ -3,12 +3,12 @@ import { expect, it } from 'vitest';
 import manifest from '../../package.json';
 import { EXPO_CLI, expoOptions } from '../../scripts/expo';
 
-const output = execFileSync(
-  process.execPath,
-  [EXPO_CLI, 'config', '--type', 'introspect', '--json'],
-  expoOptions({ PUBLIC_URL: 'https://reminder.example.com/' }),
-);
-const config = JSON.parse(`${output}`);
+const introspect = (PUBLIC_URL: string) =>
+  execFileSync(process.execPath, [EXPO_CLI, 'config', '--type', 'introspect', '--json'], {
+    ...expoOptions({ PUBLIC_URL, EXPO_NO_DOTENV: '1' }),
+    stdio: 'pipe',
+  });
+const config = JSON.parse(`${introspect('https://reminder.example.com/')}`);
 const { ios, android } = config._internal.modResults;
 
 it('asks iOS for the camera and photos only, with the reason in both languages', () => {
@@ -38,4 +38,8 @@ it("keeps records and photos in the phone's own backups, with room for the large
 it("carries the backend's address and the release's version", () => {
   expect(config.extra.backendUrl).toBe('https://reminder.example.com');
   expect(config.version).toBe(manifest.version);
+});
+
+it("writes no native project without the backend's address", () => {
+  expect(() => introspect('')).toThrow('PUBLIC_URL is not set');
 });
