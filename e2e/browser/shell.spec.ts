@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@memorial/core';
-import { audit, expect, test } from '../support/test';
+import { fillInPerson } from '../support/registration';
+import { audit, button, expect, test, text } from '../support/test';
 
 for (const language of LANGUAGES) {
   test(`every tab holds at 320 wide with large text (${language})`, async ({ newPhone }) => {
@@ -25,4 +26,18 @@ test('the app asks nothing of any other host', async ({ newPhone, server }) => {
     await expect(page.getByRole('main')).toHaveCount(1);
   }
   expect([...hosts]).toEqual([server.url]);
+});
+
+test('a second tab waits for the first to close, and then has what it saved', async ({ newPhone }) => {
+  const first = await newPhone();
+  const second = await first.context().newPage();
+  await second.goto('/');
+  await expect(text(second, 'The app is open in another tab')).toBeVisible();
+  await audit(second);
+
+  await fillInPerson(first, '2024-01-31');
+  await button(first, 'Save').click();
+  await expect(text(first, 'In memory')).toBeVisible();
+  await first.close();
+  await expect(text(second, 'Taro Yamada')).toBeVisible();
 });

@@ -15,11 +15,12 @@ import { fontFiles } from '@/constants/fonts';
 import { tw } from '@/constants/theme';
 import { queryClient } from '@/context/query-client';
 import { openRecords } from '@/context/records';
+import { becomeSoleCopy } from '@/device/sole-copy';
 import { Navigation } from './Navigation';
 
 void SplashScreen.preventAutoHideAsync();
 
-type Opening = 'opening' | 'open' | 'failed';
+type Opening = 'opening' | 'elsewhere' | 'open' | 'failed';
 
 const tryOpening = (): Promise<Opening> =>
   openRecords().then(
@@ -33,7 +34,11 @@ export function Root(): ReactElement {
   const [records, setRecords] = useState<Opening>('opening');
   const ready = (fontsLoaded || fontError !== null) && records !== 'opening';
 
-  useEffect(() => void tryOpening().then(setRecords), []);
+  useEffect(() => {
+    void becomeSoleCopy(() => setRecords('elsewhere'))
+      .then(tryOpening)
+      .then(setRecords);
+  }, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -45,6 +50,7 @@ export function Root(): ReactElement {
           <StatusBar style="light" />
           <CrashBoundary>
             {ready && records === 'open' && <Navigation />}
+            {ready && records === 'elsewhere' && <TroublePage {...t('common.otherTab', { returnObjects: true })} />}
             {ready && records === 'failed' && (
               <TroublePage title={t('common.openFailed.title')} message={t('common.openFailed.message')}>
                 <PillButton label={t('common.retry')} onPress={() => tryOpening().then(setRecords)} />

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/item/EmptyState';
 import { tw } from '@/constants/theme';
 
 /** A whole page for when the app cannot show its screens. It needs no navigator. */
-export function TroublePage(props: { title: string; message: string; children: ReactNode }): ReactElement {
+export function TroublePage(props: { title: string; message: string; children?: ReactNode }): ReactElement {
   return (
     <View role="main" style={tw`flex-1`}>
       <Backdrop />

@@ -33,6 +33,10 @@ export const common = defineText(
       title: 'Your records could not be opened',
       message: 'Nothing has been changed or removed. Please try again, or restart the phone.',
     },
+    otherTab: {
+      title: 'The app is open in another tab',
+      message: 'Please go on there, or close that tab to go on here.',
+    },
     tabs: { Home: 'Home', FamilyTree: 'Family Tree', Coupons: 'Coupons', Magnifier: 'Magnifier', Club: 'Club' },
   },
   {
@@ -66,6 +70,10 @@ export const common = defineText(
     openFailed: {
       title: '記録を開けませんでした',
       message: '記録は変更も削除もされていません。もう一度試すか、端末を再起動してください。',
+    },
+    otherTab: {
+      title: '別のタブで開いています',
+      message: 'そちらで続けるか、そのタブを閉じてください。閉じると、ここで使えます。',
     },
     tabs: { Home: 'ホーム', FamilyTree: '家系図', Coupons: 'クーポン', Magnifier: '拡大鏡', Club: '会員' },
   },
