@@ -77,6 +77,17 @@ it('keeps later edits, whether the phone holds them or only the server does', as
   for (const each of [phone, fresh]) expect(each.names()).toEqual(['Hanako, corrected', 'Taro']);
 });
 
+it('fills in the settings that a new phone never set, and keeps those that it did', async () => {
+  const [old, phone] = await Promise.all([1, 2].map(() => newPhone(server.url)));
+  await old.changeSettings({ reminderTime: '07:30', monthlyOn: false, servicesOn: false });
+  const backup = await copyOf(old);
+  await phone.changeSettings({ language: 'ja', servicesOn: true });
+  await restore(phone, backup);
+  expect(phone.records().settings).toMatchObject([
+    { reminderTime: '07:30', monthlyOn: false, servicesOn: true, language: 'ja' },
+  ]);
+});
+
 it('takes the edits that are later in the file', async () => {
   const [home, away] = await Promise.all([1, 2].map(() => newPhone(server.url)));
   const { deceasedId } = await addFamily(home);

@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { formatDate, localClock } from '@memorial/core';
+import { RECORDS_OWNER } from '@/data/account/account';
 import { BACKUP_LIMITS, BackupRefused, type Backup, type Sha256 } from '@/data/backup/format';
 import type { RestorePreview } from '@/data/backup/restore';
 import { photoIdsInUse } from '@/data/photos/sweep';
@@ -69,8 +70,9 @@ export async function restoreCopy(): Promise<void> {
     return void tell(i18n.t('backup.nothingNew'), i18n.t('backup.nothingNewMessage'));
   }
 
-  const signedInAs = session.getState().profile?.account.id;
-  const fromOtherAccount = Boolean(signedInAs && backup.accountId && backup.accountId !== signedInAs);
+  // Also while signed out: these records go to their owner's account at the next sign-in.
+  const ownerId = store.readLocal(RECORDS_OWNER)?.id;
+  const fromOtherAccount = Boolean(ownerId && backup.accountId && backup.accountId !== ownerId);
   const date = formatDate(localClock(new Date(backup.exportedAt)).date, currentSettings().language);
   const ways =
     revived.length && !isEmpty(plain) ? (['withDeleted', 'withoutDeleted'] as const) : (['confirm'] as const);

@@ -1,4 +1,4 @@
-import { RECORD_KINDS, type LiveRecord, type RecordKind, type SyncedRecord } from '@memorial/core';
+import { DEFAULT_SETTINGS, RECORD_KINDS, type LiveRecord, type RecordKind, type SyncedRecord } from '@memorial/core';
 import type { Write } from '../store/record-store';
 import type { Entries, VisibleRecords } from '../store/visible-records';
 
@@ -11,6 +11,8 @@ export interface Step extends Write {
 export interface RestoreRules {
   /** Whether what was deleted since the file was saved comes back. */
   revive: boolean;
+  /** The settings that may have been chosen on this phone, even where they equal the default. */
+  chosenSettings: readonly string[];
   stampAfter(previous: string): string;
 }
 
@@ -28,7 +30,8 @@ const sentAtOf = (record?: SyncedRecord): string | undefined =>
  * What a restore would write. As in a sync the later edit wins, and a record keeps its stamp, so a later edit that
  * only the server holds wins too. Planning again after it has been written gives nothing.
  */
-export function planRestore(entries: Entries, saved: VisibleRecords, { revive, stampAfter }: RestoreRules): Step[] {
+export function planRestore(entries: Entries, saved: VisibleRecords, rules: RestoreRules): Step[] {
+  const { revive, chosenSettings, stampAfter } = rules;
   const steps = new Map<string, Step>();
   const here = (kind: RecordKind, id: string): SyncedRecord | undefined => entries[kind].get(id)?.record;
   const stepOf = (kind: RecordKind, id: string): Step | undefined => steps.get(`${kind}/${id}`);
@@ -69,7 +72,19 @@ export function planRestore(entries: Entries, saved: VisibleRecords, { revive, s
     put('treeMembers', 'updated', { ...mine, deceasedId, updatedAt: stampAfter(mine.updatedAt) });
   }
 
+  /** Choosing the language on a new phone makes its settings the later ones, but says nothing about the others. */
+  function fillInSettings(record: LiveRecord<'settings'>): void {
+    const mine = entries.settings.get(record.id)?.record;
+    if (!mine || mine.deleted || stepOf('settings', mine.id)) return;
+    const unset = (Object.keys(DEFAULT_SETTINGS) as (keyof typeof DEFAULT_SETTINGS)[]).filter(
+      (key) => !chosenSettings.includes(key) && mine[key] === DEFAULT_SETTINGS[key] && mine[key] !== record[key],
+    );
+    if (unset.length)
+      put('settings', 'updated', { ...mine, ...Object.fromEntries(unset.map((key) => [key, record[key]])) });
+  }
+
   for (const kind of RECORD_KINDS) for (const record of saved[kind]) settle(kind, record);
   saved.treeMembers.forEach(relink);
+  saved.settings.forEach(fillInSettings);
   return [...steps.values()];
 }

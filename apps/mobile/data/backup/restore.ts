@@ -1,8 +1,10 @@
-import { photoIdOf, type SyncedRecord } from '@memorial/core';
+import { DEFAULT_SETTINGS, photoIdOf, type SyncedRecord } from '@memorial/core';
 import type { PhotoFiles } from '../photos/photo-files';
 import { photoIdsInUse } from '../photos/sweep';
+import { SYNC_CURSOR } from '../store/local-values';
 import type { RecordEditor } from '../store/record-editor';
 import type { RecordStore } from '../store/record-store';
+import { TOUCHED_SETTINGS } from '../store/settings';
 import type { Backup } from './format';
 import { planRestore, type Step } from './plan-restore';
 
@@ -21,13 +23,18 @@ export interface RestorePreview {
 const photoOf = (record: SyncedRecord): string[] =>
   'photoUrl' in record && record.photoUrl ? [photoIdOf(record.photoUrl)] : [];
 
-export async function previewRestore(
-  { store, editor, photos }: RestoreParts,
-  backup: Backup,
-  revive: boolean,
-): Promise<RestorePreview> {
+function plan({ store, editor }: RestoreParts, backup: Backup, revive: boolean): Step[] {
+  // Of settings that have synced, the phone cannot tell which were chosen.
+  const chosenSettings = store.readLocal(SYNC_CURSOR)
+    ? Object.keys(DEFAULT_SETTINGS)
+    : store.readLocal(TOUCHED_SETTINGS);
+  return planRestore(store.entries(), backup.records, { revive, chosenSettings, stampAfter: editor.stampAfter });
+}
+
+export async function previewRestore(parts: RestoreParts, backup: Backup, revive: boolean): Promise<RestorePreview> {
+  const { store, photos } = parts;
   const onPhone = new Set(await photos.list());
-  const steps = planRestore(store.entries(), backup.records, { revive, stampAfter: editor.stampAfter });
+  const steps = plan(parts, backup, revive);
   const shown = new Set([
     ...photoIdsInUse(store.state.getState().records),
     ...steps.flatMap(({ record }) => photoOf(record)),
@@ -37,13 +44,13 @@ export async function previewRestore(
 
 /** If it fails part of the way, nothing is lost, and running it again completes it. */
 export async function restoreBackup(parts: RestoreParts, backup: Backup, revive: boolean): Promise<void> {
-  const { store, editor, photos } = parts;
+  const { store, photos } = parts;
   const wanted = new Set((await previewRestore(parts, backup, revive)).photoIds);
   for (const [id, bytes] of backup.photos) if (wanted.has(id)) await photos.write(id, bytes);
   // Planned afresh, since a sync may have run meanwhile. People are written last, as iOS can stop between two rows:
   // once a person is back, the addresses that went with them can no longer be told from the others.
-  await store.transact((entries) =>
-    planRestore(entries, backup.records, { revive, stampAfter: editor.stampAfter })
+  await store.transact(() =>
+    plan(parts, backup, revive)
       .reverse()
       .map(({ outcome, ...write }) => write),
   );
