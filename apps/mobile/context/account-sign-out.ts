@@ -1,18 +1,23 @@
 import { TIMEOUT_MS } from '@/data/api/client';
+import { isQueued, SERVICE_CHANGES } from '@/data/mail/changes';
 import { changesWaiting } from '@/data/sync/exchange-photos';
 import { account } from './account';
 import { choose, confirm } from './dialog';
+import { catchUpOnMail } from './mail';
 import { store } from './records';
 import { sync } from './sync';
 import { showError, showSuccess } from './toast';
 import { i18n } from './translation';
 
-const countWaiting = (): number => changesWaiting(store.state.getState());
+const countWaiting = (): number =>
+  changesWaiting(store.state.getState()) + store.readLocal(SERVICE_CHANGES).filter(isQueued).length;
 
 async function tryLastBackup(): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const patience = new Promise((resolve) => (timer = setTimeout(resolve, TIMEOUT_MS)));
-  await Promise.race([sync.syncAll().catch(() => undefined), patience]);
+  // A notice to relatives waits for its edit to be synced, and would be lost with the records.
+  const backup = sync.syncRecords().then(catchUpOnMail).then(sync.syncAll);
+  await Promise.race([backup.catch(() => undefined), patience]);
   clearTimeout(timer);
 }
 

@@ -1,6 +1,7 @@
 import { modelName } from 'expo-device';
 import { createAccountActions } from '@/data/account/account';
 import { failureCode } from '@/data/api/client';
+import { clearCachedCopies } from '@/device/cached-copies';
 import { photoFiles } from '@/device/photo-files';
 import { api, describeCallFailure } from './api';
 import { choose } from './dialog';
@@ -16,6 +17,7 @@ export const account = createAccountActions({
   store,
   api,
   sync,
+  clearCachedCopies,
   photos: photoFiles,
   session: sessionKeeper,
   aboutPhone: () => ({

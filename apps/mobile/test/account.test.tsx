@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { photoUrlOf } from '@memorial/core';
@@ -9,6 +10,7 @@ import { newId, store } from '@/context/records';
 import { session, sessionKeeper } from '@/context/session';
 import { syncNow } from '@/context/sync';
 import { photoFiles } from '@/device/photo-files';
+import { secondCopy } from '@/device/second-copy';
 import { answerAsMember, aProfile, setOnline, signedIn, syncAnswer } from './support/account';
 import { goTo, launchApp, stored, tap, type } from './support/app';
 import { system } from './support/notifications';
@@ -191,6 +193,27 @@ it('warns of unsent changes before signing out offline, and asks before another 
   await screen.findByText(/^Backed up at/);
   expect([people(), sent('PUT /sync')]).toEqual([[], []]);
   expect(sent('POST /auth/logout')[0].request.headers.Authorization).toBe('Bearer token-1');
+});
+
+it('leaves no name on the phone when the records are removed, in an unreadable row or the cache either', async () => {
+  await signedIn();
+  await stored('deceased', TARO);
+  await AsyncStorage.setItem('record.deceased.damaged', '{"name":"Taro');
+  await secondCopy.multiSet([['record.treeMembers.damaged', '{"name":"Taro']]);
+  const cached = ['shared', 'ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name));
+  for (const folder of cached) folder.create({ idempotent: true });
+  await launchApp();
+  await screen.findByText('Some saved details could not be read');
+  await goTo('Settings');
+  await tap('Sign out');
+  await tap('Sign out and remove them from this phone');
+  await screen.findByText('Signed out');
+
+  for (const storage of [AsyncStorage, secondCopy]) {
+    expect(JSON.stringify(await storage.multiGet(await storage.getAllKeys()))).not.toMatch(/Taro|hanako/i);
+  }
+  expect(cached.filter(({ exists }) => exists)).toEqual([]);
+  expect(store.state.getState().setAsideCount).toBe(0);
 });
 
 it('deletes the account only with the right password, and keeps the records', async () => {

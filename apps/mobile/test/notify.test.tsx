@@ -143,3 +143,36 @@ it('asks again after a restart, lets a no be taken back, and repeats the same no
   expect(repeats.length).toBeGreaterThan(0);
   expect(repeats).toEqual(repeats.map(() => first));
 });
+
+it('warns of a queued notice at sign-out, and hands it to the server first when it can', async () => {
+  const service = await family();
+  await launchWith([aDelivery(service, KEIKO)]);
+  await act(() => editor.remove('services', service.id));
+  await tap('Send the notice');
+  await screen.findByText('The notice goes as soon as this phone is connected');
+  await goTo('Settings');
+  await tap('Sign out');
+  await tap('Sign out and remove them from this phone');
+  await screen.findByText('1 change has not been backed up');
+  await tap('Cancel');
+
+  answer('POST /mail/notices', () => anOverview([]));
+  calls.length = 0;
+  await tap('Sign out');
+  await tap('Sign out and remove them from this phone');
+  await screen.findByText('Signed out');
+  const routes = calls.map(({ route }) => route).filter((route) => route.startsWith('POST'));
+  expect([...new Set(routes)]).toEqual(['POST /mail/notices', 'POST /auth/logout']);
+});
+
+it('sends the failed notice of a deleted service again from Home', async () => {
+  const { id, deceasedId } = await family();
+  await editor.remove('services', id);
+  const failed = aDelivery({ id, deceasedId }, KEIKO, { kind: 'cancelled', state: 'failed' });
+  await launchWith([failed]);
+  answer('POST /mail/resend', () => anOverview([{ ...failed, state: 'sent' }]));
+  await tap(`Send again to ${KEIKO}`);
+  await tap('Send');
+  await screen.findByText('The e-mail is on its way');
+  expect(posted('POST /mail/resend')).toEqual([{ deliveryId: failed.id }]);
+});

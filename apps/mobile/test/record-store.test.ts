@@ -75,6 +75,13 @@ it.each(['{"format":1,"rec', '{"format":99}', 'null', '{"format":1,"record":{"id
   },
 );
 
+it('counts a row that only the second copy held and that cannot be read, at every start', async () => {
+  const id = await (await openPhone()).add('deceased', HANAKO);
+  await secondCopy.multiSet([[`record.deceased.${id}`, '{"format":1,"rec']]);
+  await AsyncStorage.clear();
+  for (let start = 0; start < 2; start++) expect((await openPhone()).store.state.getState().setAsideCount).toBe(1);
+});
+
 it('saves and opens without the second copy, and makes it up at a later start', async () => {
   const broken = async () => Promise.reject(new Error('no room'));
   const without = { getAllKeys: broken, multiGet: broken, multiSet: broken, multiRemove: broken };

@@ -4,18 +4,16 @@ import { useStore } from 'zustand';
 import { PillButton } from '@/components/button/PillButton';
 import { Notice } from '@/components/item/Notice';
 import { store } from '@/context/records';
-import { localValue } from '@/data/store/local-values';
+import { SET_ASIDE_TOLD_OF } from '@/data/store/local-values';
 import { useAction } from '@/hooks/useAction';
 import { useLocalValue } from '@/hooks/useLocalValue';
-
-const TOLD_OF = localValue('setAsideToldOf', 0);
 
 /** Stays until it is closed, and comes again only if more records become unreadable. */
 export function SetAsideNotice(): ReactElement | null {
   const { t } = useTranslation();
   const count = useStore(store.state, ({ setAsideCount }) => setAsideCount);
-  const toldOf = useLocalValue(TOLD_OF);
-  const [close] = useAction(() => store.writeLocal(TOLD_OF, count));
+  const toldOf = useLocalValue(SET_ASIDE_TOLD_OF);
+  const [close] = useAction(() => store.writeLocal(SET_ASIDE_TOLD_OF, count));
   if (count <= toldOf) return null;
   return (
     <Notice title={t('home.setAside.title')} message={t('home.setAside.message')}>

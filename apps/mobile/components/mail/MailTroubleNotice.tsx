@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { serviceTitle } from '@memorial/core';
+import { canResend, serviceTitle } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
 import { LinkRow } from '@/components/item/LinkRow';
 import { Notice } from '@/components/item/Notice';
@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useMailTrouble } from '@/hooks/useMail';
 import { useLanguage } from '@/hooks/useSettings';
+import { ResendButton } from './ResendButton';
 
 /** Nobody goes looking for an e-mail that failed. Once closed, it returns only for a new failure, or where `always`. */
 export function MailTroubleNotice({ always }: { always?: boolean }): ReactElement | null {
@@ -42,7 +43,10 @@ export function MailTroubleNotice({ always }: { always?: boolean }): ReactElemen
             onPress={() => navigation.navigate('NotifyEmails', { deceasedId: person.id, serviceId: service.id })}
           />
         ) : (
-          <Words key={key}>{t('mail.trouble.deleted', { address: delivery.address })}</Words>
+          <Fragment key={key}>
+            <Words>{t('mail.trouble.deleted', { address: delivery.address })}</Words>
+            {canResend(delivery) && <ResendButton delivery={delivery} />}
+          </Fragment>
         ),
       )}
       {!always && <PillButton look="link" label={t('common.close')} onPress={close} style={tw`-my-2`} />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MemorialService } from '@memorial/core';
 import { Words } from '@/components/text/Words';
-import { SERVICE_CHANGES, serviceIdOf, type ServiceChange } from '@/data/mail/changes';
+import { isQueued, SERVICE_CHANGES, serviceIdOf, type ServiceChange } from '@/data/mail/changes';
 import { addressMail, summarise } from '@/data/mail/service-mail';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useAddresses, useMailView } from '@/hooks/useMail';
@@ -22,10 +22,10 @@ export function ServiceMailLines({ service, type = 'small' }: Props): ReactEleme
   const { t } = useTranslation();
   const view = useMailView(service.deceasedId);
   const { mailed } = useAddresses(service.deceasedId);
-  const step = useServiceChange(service.id)?.step;
+  const change = useServiceChange(service.id);
   const lines = useMailWords(view.now).summaryLines(summarise(addressMail(service, mailed, view)));
-  if (step === 'declined') lines.push({ text: t('mail.summary.untold'), tone: 'link' });
-  if (step === 'agreed' || step === 'sending') lines.push({ text: t('mail.summary.telling'), tone: 'link' });
+  if (change?.step === 'declined') lines.push({ text: t('mail.summary.untold'), tone: 'link' });
+  if (change && isQueued(change)) lines.push({ text: t('mail.summary.telling'), tone: 'link' });
   if (!lines.length) return null;
   return (
     <View>

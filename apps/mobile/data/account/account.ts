@@ -10,8 +10,9 @@ import {
   type SessionAnswer,
 } from '@memorial/core';
 import { failureCode, readAnswer, withToken } from '../api/client';
+import { SERVICE_CHANGES } from '../mail/changes';
 import type { PhotoFiles } from '../photos/photo-files';
-import { localValue } from '../store/local-values';
+import { localValue, SET_ASIDE_TOLD_OF } from '../store/local-values';
 import type { RecordStore } from '../store/record-store';
 import { TOUCHED_SETTINGS } from '../store/settings';
 import type { SyncEngine } from '../sync/engine';
@@ -31,6 +32,8 @@ interface AccountParts {
   photos: PhotoFiles;
   session: SessionKeeper;
   sync: SyncEngine;
+  /** Removes the copies that sharing and picking photos have left in the cache. */
+  clearCachedCopies?(): void;
   aboutPhone(): Pick<LoginBody, 'language' | 'phoneName' | 'attemptId'>;
   /** Asks what to do with another account's records. No answer calls the sign-in off. */
   askAboutRecords(ownerEmail: string): Promise<RecordsChoice | undefined>;
@@ -59,7 +62,11 @@ export function createAccountActions(parts: AccountParts): AccountActions {
     await store.forgetRecords(({ record }) => records === 'remove' || record.deleted);
     if (records === 'remove') {
       await store.writeLocal(TOUCHED_SETTINGS, []);
+      await store.writeLocal(SERVICE_CHANGES, []);
+      await store.writeLocal(SET_ASIDE_TOLD_OF, 0);
+      await store.forgetSetAside();
       for (const id of await photos.list()) await photos.remove(id);
+      parts.clearCachedCopies?.();
     }
     await store.writeLocal(PHOTOS_SENT, []);
     await store.writeLocal(LAST_BACKUP, null);

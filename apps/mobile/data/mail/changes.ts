@@ -30,6 +30,8 @@ export interface ServiceChange {
 
 export const SERVICE_CHANGES = localValue<ServiceChange[]>('serviceChanges', []);
 
+export const isQueued = ({ step }: ServiceChange): boolean => step === 'agreed' || step === 'sending';
+
 export const serviceIdOf = ({ told }: ServiceChange): string => told.service.id;
 
 const arrangementOf = ({ id, title, standardKey, date, time, venue, status }: MemorialService): Arrangement => ({

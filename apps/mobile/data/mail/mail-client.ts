@@ -4,7 +4,7 @@ import { ApiFailure } from '../api/client';
 import type { RecordStore } from '../store/record-store';
 import { createTurns } from '../turns';
 import type { ChangeQueue } from './change-queue';
-import { noticeRequest, SERVICE_CHANGES, type ServiceChange } from './changes';
+import { isQueued, noticeRequest, SERVICE_CHANGES, type ServiceChange } from './changes';
 import { MAIL_CACHE, smallEnoughToKeep } from './overview';
 import { hasUnsyncedMailEdits } from './service-mail';
 
@@ -64,7 +64,7 @@ export function createMailClient({ store, changes, api, accountId }: MailParts):
         const synced = changes.synced();
         await changes.settleUnsure(synced, await call(MAIL_PATHS.overview));
         const failures: unknown[] = [];
-        for (const change of synced.filter(({ step }) => step === 'agreed' || step === 'sending')) {
+        for (const change of synced.filter(isQueued)) {
           await postNotice(change).catch((error: unknown) => failures.push(error));
         }
         if (failures.length) throw failures[0];

@@ -14,3 +14,6 @@ export const CLOCK_OFFSET = localValue('clockOffset', 0);
 
 /** Where the last pull ended. Without one, the next sync pulls everything. */
 export const SYNC_CURSOR = localValue<string | null>('syncCursor', null);
+
+/** How many unreadable rows the user has been told of. */
+export const SET_ASIDE_TOLD_OF = localValue('setAsideToldOf', 0);

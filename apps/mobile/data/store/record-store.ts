@@ -33,6 +33,8 @@ export interface RecordStore {
   transact(plan: (entries: Entries) => Write[]): Promise<void>;
   /** Removes records, by default all, from this phone without deleting them anywhere else. */
   forgetRecords(which?: (entry: Entry) => boolean): Promise<void>;
+  /** Removes the rows that could not be read. */
+  forgetSetAside(): Promise<void>;
   readLocal<Value>(local: LocalValue<Value>): Value;
   writeLocal<Value>(local: LocalValue<Value>, change: Value | ((current: Value) => Value)): Promise<void>;
 }
@@ -116,6 +118,11 @@ export function createRecordStore({ storage, secondCopy, reportFault }: StorePar
         await persist(() => twin.erase([localKey(SYNC_CURSOR.name), ...keys]));
         for (const { kind, record } of gone) entries[kind].delete(record.id);
         publish({ local: { ...state.getState().local, [SYNC_CURSOR.name]: null } });
+      }),
+    forgetSetAside: () =>
+      inTurn(async () => {
+        await persist(twin.eraseSetAside);
+        state.setState({ setAsideCount: 0 });
       }),
     writeLocal: <Value>(local: LocalValue<Value>, change: Value | ((current: Value) => Value)) =>
       inTurn(async () => {

@@ -6,6 +6,8 @@ const SET_ASIDE = 'set-aside.';
 // Stands in the first copy from the start of a write until the second has it too. Found at a start, all is copied anew.
 const COPYING = 'copying';
 
+const setAsideIn = (keys: readonly string[]): string[] => keys.filter((key) => key.startsWith(SET_ASIDE));
+
 type Pair = [key: string, text: string];
 
 interface Found {
@@ -25,6 +27,7 @@ export interface TwinStorage {
   load(): Promise<Loaded>;
   write(pairs: Pair[]): Promise<void>;
   erase(keys: string[]): Promise<void>;
+  eraseSetAside(): Promise<void>;
 }
 
 /**
@@ -88,7 +91,7 @@ export function createTwinStorage(
     return {
       rows: [...main.rows, ...spare.rows],
       damaged: main.bad.length + spare.bad.length + spare.good.length > 0,
-      setAsideCount: firstKeys.filter((key) => key.startsWith(SET_ASIDE)).length + main.bad.length,
+      setAsideCount: setAsideIn([...firstKeys, ...secondKeys]).length + main.bad.length + spare.bad.length,
     };
   }
 
@@ -112,6 +115,12 @@ export function createTwinStorage(
     async erase(keys) {
       await second.multiRemove(keys);
       await first.multiRemove(keys);
+    },
+    async eraseSetAside() {
+      for (const storage of [second, first]) {
+        const keys = setAsideIn(await storage.getAllKeys());
+        if (keys.length) await storage.multiRemove(keys);
+      }
     },
   };
 }

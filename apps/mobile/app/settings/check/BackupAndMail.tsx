@@ -8,12 +8,14 @@ import { Section } from '@/components/layout/Section';
 import { Words } from '@/components/text/Words';
 import { useMailOverview, useMailTrouble } from '@/hooks/useMail';
 import { useProfile } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
 
 export function BackupAndMail(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
   const overview = useMailOverview();
+  const anyAddress = useRecords('notifyEmails').length > 0;
   const troubled = useMailTrouble().length > 0;
 
   if (!profile) {
@@ -28,7 +30,8 @@ export function BackupAndMail(): ReactElement {
       </Section>
     );
   }
-  const known = overview ? 'mailFine' : 'mailUnknown';
+  // With no address the phone never asks the server.
+  const known = overview || !anyAddress ? 'mailFine' : 'mailUnknown';
   const mail = profile.member.status === 'suspended' ? 'mailOnHold' : troubled ? 'mailTroubled' : known;
   const tones = { mailFine: 'good', mailUnknown: 'secondary', mailOnHold: 'error', mailTroubled: 'error' } as const;
   return (

@@ -1,0 +1,2 @@
+/** A page keeps no copy of what it shares or picks. */
+export const clearCachedCopies = (): void => undefined;
