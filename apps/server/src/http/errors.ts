@@ -1,6 +1,5 @@
 import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '@memorial/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { summariseError } from '../logger';
 
 /** A refusal. Throw it from a route; its message goes to the caller and never to the log. */
 export class ApiError extends Error {
@@ -14,7 +13,14 @@ export class ApiError extends Error {
 }
 
 // Connection faults of the network, and PostgreSQL's classes for the same and for a shutdown.
-const DATABASE_AWAY = /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300)/;
+const AWAY_CODE = /^(ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08|57P|53300)/;
+// pg gives no code to a connection that ends under it or does not come in time.
+const AWAY_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded when)/;
+
+function isDatabaseAway(error: Error): boolean {
+  const { code = '', message } = (error.cause ?? error) as NodeJS.ErrnoException;
+  return AWAY_CODE.test(code) || AWAY_MESSAGE.test(message);
+}
 
 const sizeInWords = (bytes: number): string => (bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`);
 
@@ -30,8 +36,7 @@ function asRefusal(error: FastifyError, bodyLimit: number): ApiError {
   if (status === 413) return new ApiError('too_large', `The request is larger than ${sizeInWords(bodyLimit)}.`);
   if (status === 415) return new ApiError('unsupported_type', 'This Content-Type is not accepted here.');
   if (status < 500) return new ApiError('invalid_request', 'The request could not be read.');
-  const { code, cause } = summariseError(error);
-  return DATABASE_AWAY.test(cause?.code ?? code ?? '')
+  return isDatabaseAway(error)
     ? new ApiError('unavailable', 'The server is unavailable. Please try again shortly.')
     : new ApiError('internal', 'Something went wrong on the server. Please try again.');
 }
