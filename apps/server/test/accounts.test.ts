@@ -165,6 +165,8 @@ describe('a signed-in member', () => {
       member.call('PUT', '/account/password', { currentPassword, newPassword: 'the new password' });
     expect(await change('not it')).toMatchObject(refusal(403, 'wrong_password'));
     expect((await change(member.password)).status).toBe(204);
+    // The same request again, as after a lost reply.
+    expect((await change(member.password)).status).toBe(204);
     expect((await member.call('GET', '/account')).status).toBe(200);
     expect((await other.call('GET', '/account')).status).toBe(401);
     expect((await login(member.email, member.password)).status).toBe(401);

@@ -23,8 +23,10 @@ const invalidCode = (): ApiError =>
 export const passwordRoutes: Routes = (app, { db, boss }) => {
   app.put('/account/password', { schema: { body: changePasswordBodySchema } }, async (request, reply) => {
     const { id, accountId } = sessionOf(request);
-    await requirePassword(db, accountId, request.body.currentPassword, 'currentPassword');
-    const passwordHash = await hashPassword(request.body.newPassword);
+    const { currentPassword, newPassword } = request.body;
+    // When the request is repeated after a lost reply, the new password is the one that stands.
+    await requirePassword(db, accountId, [currentPassword, newPassword], 'currentPassword');
+    const passwordHash = await hashPassword(newPassword);
     await db.transaction(async (tx) => {
       await lockAccount(tx, accountId);
       // A reset may have signed this phone out meanwhile.

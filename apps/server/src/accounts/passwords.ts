@@ -27,16 +27,16 @@ export async function checkPassword(
   return matches;
 }
 
-/** Asks a signed-in member for the password once more. Returns their e-mail address. */
+/** Asks a signed-in member for the password once more. Each of `typed` counts as a try. Returns their e-mail address. */
 export async function requirePassword(
   db: Database,
   accountId: string,
-  password: string,
+  typed: string[],
   field: string,
 ): Promise<string> {
   const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
   if (!account) throw notSignedIn();
-  if (await checkPassword(db, account, password)) return account.email;
+  for (const password of typed) if (await checkPassword(db, account, password)) return account.email;
   throw new ApiError('wrong_password', 'The password is wrong.', { field });
 }
 

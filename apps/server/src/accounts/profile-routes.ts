@@ -23,7 +23,7 @@ export const profileRoutes: Routes = (app, { db }) => {
 
   app.delete('/account', { schema: { body: deleteAccountBodySchema } }, async (request, reply) => {
     const { accountId } = sessionOf(request);
-    const email = await requirePassword(db, accountId, request.body.password, 'password');
+    const email = await requirePassword(db, accountId, [request.body.password], 'password');
     await db.transaction(async (tx) => {
       // Every other table of the member's cascades from this row.
       await tx.delete(accounts).where(eq(accounts.id, accountId));
