@@ -4,7 +4,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { dumpDatabase } from '../../../testing/postgres';
 import { aPerson } from '../../../testing/records';
 import { startTestServer, type TestServer } from '../../../testing/server';
-import { forgetQrPeopleJob } from '../src/company/redeem';
+import { forgetQrPeopleJob, redeem as redeemFor } from '../src/company/redeem';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -78,6 +78,12 @@ describe('a QR code', () => {
     expect(await statusOf({ code })).toBe(200);
     await server.sql('select staff.reset_qr($1)', [code]);
     expect(await statusOf({ code })).toBe(200);
+  });
+
+  test('can be saved while its account is being deleted', async () => {
+    const code = await issue();
+    expect(await redeemFor(server.context.db, { code }, randomUUID())).toMatchObject({ code });
+    expect(await statusOf({ code })).toBe(409);
   });
 
   test('stays spent when its account is deleted, with no trace of the account or the person', async () => {

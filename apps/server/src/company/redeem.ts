@@ -1,5 +1,6 @@
 import { japanClock, qrCodeIn, type QrRecord, type RedeemBody } from '@memorial/core';
 import { eq, inArray, sql } from 'drizzle-orm';
+import { lockAccount } from '../accounts/lock';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/errors';
 import type { Job } from '../jobs';
@@ -12,6 +13,8 @@ export async function redeem(db: Database, body: RedeemBody, accountId?: string)
   if (!code) throw notRecognised();
 
   return db.transaction(async (tx) => {
+    // The account may be being deleted at this moment. The code needs none.
+    const redeemedBy = accountId && (await lockAccount(tx, accountId)) ? accountId : null;
     // The lock makes the second of two phones wait, and then see the code as used.
     const [issued] = await tx.select().from(qrCodes).where(eq(qrCodes.code, code)).for('update');
     if (!issued) throw notRecognised();
@@ -22,7 +25,7 @@ export async function redeem(db: Database, body: RedeemBody, accountId?: string)
     if (!person || (!isRepeat && issued.expiresAt < japanClock(new Date()).date)) throw notRecognised();
 
     if (!body.preview && !isRepeat) {
-      await tx.update(qrCodes).set({ redeemedAt: new Date(), redeemedBy: accountId }).where(eq(qrCodes.code, code));
+      await tx.update(qrCodes).set({ redeemedAt: new Date(), redeemedBy }).where(eq(qrCodes.code, code));
       await tx
         .update(qrPeople)
         .set({ deceasedId: body.deceasedId ?? null })
