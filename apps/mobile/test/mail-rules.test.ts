@@ -1,6 +1,6 @@
 import { createChangeQueue } from '@/data/mail/change-queue';
 import { noticeRequest, SERVICE_CHANGES } from '@/data/mail/changes';
-import { MAIL_CACHE, msUntilNextLook, smallEnoughToKeep } from '@/data/mail/overview';
+import { MAIL_CACHE, msUntilNextLook } from '@/data/mail/overview';
 import { addressMail, hasUnsyncedMailEdits } from '@/data/mail/service-mail';
 import { mailTroubles } from '@/data/mail/trouble';
 import { editor, newId, store } from '@/context/records';
@@ -68,12 +68,6 @@ describe('the cache', () => {
     const wait = (state, ms) => msUntilNextLook(anOverview([delivery({ state })]), Date.parse(DUE) + ms);
     expect([-1e9, -60_000, 0, 30_000, 1e9].map((ms) => wait('waiting', ms))).toEqual([36e5, 62e3, 2e3, 32e3, 302e3]);
     expect(wait('sent', 0)).toBeUndefined();
-  });
-
-  it('keeps the failures of a huge account, within what Android can store', () => {
-    const failed = delivery({ state: 'failed' });
-    const huge = anOverview([failed, ...Array(20_000).fill(delivery({ state: 'waiting' }))]);
-    expect(smallEnoughToKeep(huge).deliveries).toEqual([failed]);
   });
 });
 

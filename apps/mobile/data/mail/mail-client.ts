@@ -5,7 +5,7 @@ import type { RecordStore } from '../store/record-store';
 import { createTurns } from '../turns';
 import type { ChangeQueue } from './change-queue';
 import { isQueued, noticeRequest, SERVICE_CHANGES, type ServiceChange } from './changes';
-import { MAIL_CACHE, smallEnoughToKeep } from './overview';
+import { MAIL_CACHE } from './overview';
 import { hasUnsyncedMailEdits } from './service-mail';
 
 export interface MailClient {
@@ -32,7 +32,7 @@ export function createMailClient({ store, changes, api, accountId }: MailParts):
     if (!asker) throw new ApiFailure('unauthorized');
     const answer = await api.request({ url, data, method: data ? 'POST' : 'GET' });
     const overview = mailOverviewSchema.parse(answer.data);
-    await store.writeLocal(MAIL_CACHE, (kept) => (accountId() === asker ? smallEnoughToKeep(overview) : kept));
+    await store.writeLocal(MAIL_CACHE, (kept) => (accountId() === asker ? overview : kept));
     return overview;
   }
 

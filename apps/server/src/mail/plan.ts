@@ -6,6 +6,7 @@ import { personOf } from '../sync/merge';
 import type { StoredRecord } from '../sync/store';
 import { planService, type PlannedRow } from './plan-service';
 import { heedMailLostInRestore } from './restore';
+import { retime } from './retime';
 import { reminderTimeOf, STANDING_COLUMNS, stoppedAddressesOf, withdraw, type Standing } from './standing';
 import { deliveries, type LedgerRow } from './tables';
 
@@ -14,10 +15,17 @@ const GONE: Standing = { service: null, person: null, entries: [] };
 const reminderTimeIn = (record?: SyncedRecord): string =>
   record && 'reminderTime' in record ? record.reminderTime : DEFAULT_SETTINGS.reminderTime;
 
-function scopeOf(changes: RecordChange[]): { services: Set<string>; people: Set<string>; everything: boolean } {
-  const scope = { services: new Set<string>(), people: new Set<string>(), everything: false };
+interface Scope {
+  services: Set<string>;
+  people: Set<string>;
+  newTime?: string;
+}
+
+function scopeOf(changes: RecordChange[]): Scope {
+  const scope: Scope = { services: new Set(), people: new Set() };
   for (const { kind, record, previous } of changes) {
-    if (kind === 'settings') scope.everything ||= reminderTimeIn(record) !== reminderTimeIn(previous);
+    if (kind === 'settings' && reminderTimeIn(record) !== reminderTimeIn(previous))
+      scope.newTime = reminderTimeIn(record);
     if (kind === 'services') scope.services.add(record.id);
     if (kind === 'deceased') scope.people.add(record.id);
     if (kind !== 'notifyEmails') continue;
@@ -40,12 +48,13 @@ async function writePlanned(tx: Database, accountId: string, rows: PlannedRow[])
 }
 
 async function planChanges(tx: Database, accountId: string, changes: RecordChange[], now: Date): Promise<void> {
-  const { services, people, everything } = scopeOf(changes);
-  if (!everything && services.size + people.size === 0) return;
-  const inScope = sql`(s.id = any(${sql.param([...services])}) or s.deceased_id = any(${sql.param([...people])}))`;
+  const { services, people, newTime } = scopeOf(changes);
+  const ids = [...services, ...(newTime ? await retime(tx, accountId, newTime, now) : [])];
+  if (ids.length + people.size === 0) return;
+  const inScope = sql`(s.id = any(${sql.param(ids)}) or s.deceased_id = any(${sql.param([...people])}))`;
   const live = await tx.execute<Pick<Standing, keyof Standing> & { id: string }>(sql`
     select s.id, ${STANDING_COLUMNS} from records s
-    where s.account_id = ${accountId} and s.kind = 'services' and not s.deleted and ${everything ? sql`true` : inScope}`);
+    where s.account_id = ${accountId} and s.kind = 'services' and not s.deleted and ${inScope}`);
   const standings = new Map<string, Standing>([...services].map((id) => [id, GONE]));
   for (const standing of live.rows) standings.set(standing.id, standing);
   if (standings.size === 0) return;

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays, formatDateInFull, japanInstant } from '@memorial/core';
 import { describe, expect, test } from 'vitest';
 import { dumpDatabase } from '../../../../testing/postgres';
-import { anAddress, edited, tombstoneOf } from '../../../../testing/records';
+import { anAddress, aService, edited, tombstoneOf } from '../../../../testing/records';
+import { MOST_SHOWN } from '../../src/mail/overview';
 import { DAY, DUE, inDays, later, mailRig, overviewOf, sentAtOf, statesOf, stopLinkIn } from './support';
 
 const rig = mailRig();
@@ -185,4 +186,18 @@ describe('change notice', () => {
     expect((await tell(mailed, 'moved', { title: 'x'.repeat(101) })).status).toBe(400);
     expect(await rig.run()).toMatchObject({ sent: 0 });
   });
+});
+
+test('a huge account is shown its failures and what goes next, within what a phone can keep', async () => {
+  const { member, person } = await rig.family(10);
+  await runWith(550);
+  const services = Array.from({ length: MOST_SHOWN.soonest / 10 + 1 }, (_, n) =>
+    aService(person.id, { date: addDays(DAY, n) }),
+  );
+  await member.push({ services });
+  expect(await statesOf(member)).toEqual([
+    ...Array(10).fill('failed/message_refused'),
+    ...Array(MOST_SHOWN.soonest).fill('waiting'),
+  ]);
+  expect((await overviewOf(member)).deliveries.map(({ serviceId }) => serviceId)).not.toContain(services.at(-1).id);
 });

@@ -26,6 +26,25 @@ test("it follows the owner's reminder time, and not the notification toggles", a
   expect(await rig.run(later(DUE, 690))).toMatchObject({ sent: 1 });
 });
 
+test('a new reminder time can make an e-mail too late, and mend it again, and leaves one that was asked for', async () => {
+  const { member, person, service } = await rig.family(1, { leadDays: 0 });
+  const asked = aService(person.id, { date: DAY });
+  await member.push({ services: [asked] });
+  await member.call('POST', '/mail/send-now', { serviceId: asked.id });
+  let settings = someSettings();
+  for (const [reminderTime, state, time] of [
+    ['11:00', 'missed', '11:00'],
+    ['00:00', 'waiting', '00:00'],
+    ['10:59', 'waiting', '10:59'],
+  ]) {
+    settings = edited(settings, { reminderTime });
+    await member.push({ settings: [settings] });
+    const at = japanInstant({ date: DAY, time }).toISOString();
+    expect((await overviewOf(member)).deliveries[0]).toMatchObject({ serviceId: service.id, state, at });
+  }
+  expect(await rig.run(new Date())).toMatchObject({ sent: 1 });
+});
+
 test('moving the service or changing its lead moves the e-mail', async () => {
   const { member, service } = await rig.family();
   await member.push({ services: [edited(service, { date: addDays(DAY, 3), leadDays: 8 })] });

@@ -49,10 +49,7 @@ export const SCREEN_NAMES = [
   'QrConfirm',
   'Announcement',
   'Coupon',
-  'QrConfirm',
   'Announcements',
-  'Announcement',
-  'Coupon',
   'MemberForm',
   'Other',
 ] as const;

@@ -59,7 +59,7 @@ export const deliverySchema = z.object({
 export type Delivery = z.infer<typeof deliverySchema>;
 
 export const mailOverviewSchema = z.object({
-  /** Oldest first. */
+  /** Oldest first. A very large account gets only the next to go and the latest of the others. */
   deliveries: z.array(deliverySchema),
   stoppedAddresses: z.array(z.string()),
   /** For the preview, as `serviceMessage` takes them. */

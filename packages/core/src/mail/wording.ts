@@ -97,7 +97,7 @@ export const MAIL_WORDING: Record<Language, Wording> = {
       moved: '添付のファイルを開くと、カレンダーの予定を更新できます。',
       cancelled: 'カレンダーに予定を追加された方は、削除をお願いいたします。',
     },
-    origin: (sender) => `このメールは、${sender} 様のご依頼により Memorial Reminder がお送りしています。`,
+    origin: (sender) => `このメールは、${sender} 様のご依頼により、アプリ「命日ごよみ」がお送りしています。`,
     reply: (sender) => `ご返信は ${sender} 様に届きます。`,
     noReply: (sender) => `ご返信は届きませんので、${sender} 様へ直接ご連絡ください。`,
     stop: (sender) => `${sender} 様からのご案内メールを停止するには、こちらを開いてください。`,
