@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { localClock, photoIdOf, photoUrlOf } from '@memorial/core';
@@ -8,17 +9,8 @@ import { sweepPhotos } from '@/data/photos/sweep';
 import { photoFiles } from '@/device/photo-files';
 import { launchApp, stored, tap, type } from './support/app';
 import { cameraRoll } from './support/camera-roll';
-import {
-  fillInPerson,
-  lacks,
-  openPerson,
-  records,
-  returnToApp,
-  save,
-  setClock,
-  shows,
-  TARO,
-} from './support/registration';
+import { setClock } from './support/clock';
+import { fillInPerson, lacks, openPerson, records, returnToApp, save, shows, TARO } from './support/registration';
 
 it('check 1: a fresh install shows the empty state with two add buttons', async () => {
   await launchApp();
@@ -195,7 +187,7 @@ describe('photos', () => {
     cameraRoll.cameraAllowed = false;
     await tap('Camera');
     await tap('Open Settings');
-    expect(openSettings).toHaveBeenCalled();
+    expect(Platform.OS === 'android' ? startActivityAsync : openSettings).toHaveBeenCalled();
 
     cameraRoll.picture = 'damaged';
     await tap('Gallery');

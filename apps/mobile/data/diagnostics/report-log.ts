@@ -1,7 +1,7 @@
 import { faultReportSchema, idSchema, REPORT_LIMITS, type FaultReport } from '@memorial/core';
 import { z } from 'zod';
 
-export const LOG_FORMAT = 1;
+const LOG_FORMAT = 1;
 export const MOST_REPORTS = 20;
 const DAY_MS = 86_400_000;
 

@@ -48,7 +48,7 @@ function quietly(step: () => void): void {
   }
 }
 
-export function createReporter({ file, api, build, newId, now = Date.now }: Parts): Reporter {
+export function createReporter({ file, api, build, newId, now = () => Date.now() }: Parts): Reporter {
   const log = createStore<ReportLog>(() => ({ sending: false, installId: '', waiting: [], sent: [] }));
   const reported = new WeakSet<object>();
   let trail: FaultReport['trail'] = [];

@@ -6,6 +6,7 @@ import { queryClient } from '@/context/query-client';
 import { editor, newId, store } from '@/context/records';
 import type { Fields } from '@/data/store/record-editor';
 import type { RecordKind } from '@memorial/core';
+import './clock';
 
 beforeEach(() => store.open());
 afterEach(() => {

@@ -22,7 +22,6 @@ const freshSystem = () => ({
 
 export const system = freshSystem();
 const responseListeners = new Set();
-const receivedListeners = new Set();
 let handler;
 
 export function resetNotifications() {
@@ -44,7 +43,6 @@ async function present(entry, appIsOpen) {
   if (system.permission !== 'granted') return;
   if (isAndroid && system.channels.get(entry.channelId)?.importance === AndroidImportance.NONE) return;
   const notification = { date: entry.at, request: listed(entry) };
-  if (appIsOpen) receivedListeners.forEach((listener) => listener(notification));
   if (!appIsOpen || (await handler?.handleNotification(notification))?.shouldShowBanner) system.shown.push(entry);
 }
 
@@ -108,7 +106,6 @@ export const cancelScheduledNotificationAsync = jest.fn();
 export const getAllScheduledNotificationsAsync = jest.fn();
 export const setNotificationHandler = (next) => void (handler = next);
 export const addNotificationResponseReceivedListener = listen(responseListeners);
-export const addNotificationReceivedListener = listen(receivedListeners);
 export const getLastNotificationResponse = () => system.lastResponse;
 export const clearLastNotificationResponse = () => void (system.lastResponse = null);
 export const getNotificationChannelAsync = async (id) => system.channels.get(id) ?? null;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
-import './toast-motion';
+import './motion';
 import { resetCamera } from './camera';
 import { resetCameraRoll } from './camera-roll';
 import { resetNotifications } from './notifications';

@@ -7,3 +7,6 @@ Animated.spring = (value, { toValue }) => ({
     done?.({ finished: true });
   },
 });
+
+// So would the tab view, which sets a timer of its own once a change of tab has finished.
+Animated.parallel = () => ({ start: (done) => done?.({ finished: false }) });
