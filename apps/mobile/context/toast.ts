@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 function show(type: 'success' | 'error', message: string, visibilityTime: number): void {
-  Toast.show({ type, text1: message, visibilityTime });
+  Toast.show({ type, text1: message, visibilityTime, position: type === 'error' ? 'top' : 'bottom' });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from '@/components/icons/Icon';
@@ -22,12 +22,24 @@ function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
 
 const CARDS: ToastConfig = { success: ToastCard, error: ToastCard };
 
-/** Toasts stand under the header and let taps through, so they never block a button. */
+/**
+ * A failure stands under the header. A success stands above the tab bar or the keyboard, clear of the name at the top
+ * of a page. Both let taps through, so they never block a button.
+ */
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // The library itself keeps clear of the keyboard on iOS only.
   return (
-    <View pointerEvents="none" style={tw`absolute inset-0`}>
-      <Toast config={CARDS} topOffset={top + 74} swipeable={false} />
-    </View>
+    <KeyboardAvoidingView behavior="padding" pointerEvents="none" style={tw`absolute inset-0`}>
+      <View style={tw`flex-1`}>
+        <Toast
+          config={CARDS}
+          topOffset={top + 74}
+          bottomOffset={bottom + 104}
+          avoidKeyboard={false}
+          swipeable={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
