@@ -1,13 +1,10 @@
-import { require as loadModule } from 'tsx/cjs/api';
 import { LANGUAGES } from '@memorial/core';
 import { aPerson } from '../../testing/records';
 import { audit, button, expect, field, tab, test, text } from '../support/test';
-
-// The app is not an ES module package, so Playwright cannot import it.
-const words = loadModule('../../apps/mobile/constants/text/index.ts', import.meta.url);
+import { wordsIn } from '../support/words';
 
 for (const language of LANGUAGES) {
-  const [account, club, common] = [words.account[language], words.club[language], words.common[language]];
+  const { account, club, common } = wordsIn(language);
 
   test(`a member resets the password, edits the card and deletes the account, at 320 wide with large text (${language})`, async ({
     newPhone,

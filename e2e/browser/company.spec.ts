@@ -1,31 +1,7 @@
 import QRCode from 'qrcode';
 import { test } from '../support/camera';
 import { audit, button, expect, tab, text } from '../support/test';
-
-const WORDS = {
-  en: {
-    announcements: 'Announcements',
-    coupons: 'Coupons',
-    magnifier: 'Magnifier',
-    home: 'Home',
-    back: 'Back',
-    close: 'Close',
-    showAtCounter: 'Show at counter',
-    notRecognised: 'This code is not recognised',
-    denied: 'The camera is not allowed',
-  },
-  ja: {
-    announcements: 'お知らせ',
-    coupons: 'クーポン',
-    magnifier: '拡大鏡',
-    home: 'ホーム',
-    back: '戻る',
-    close: '閉じる',
-    showAtCounter: 'お店で見せる',
-    notRecognised: 'このコードは使えません',
-    denied: 'カメラの使用が許可されていません',
-  },
-};
+import { wordsIn } from '../support/words';
 
 for (const language of ['en', 'ja'] as const) {
   test(`the company's screens hold on a small phone with large text (${language})`, async ({
@@ -33,7 +9,7 @@ for (const language of ['en', 'ja'] as const) {
     newPhone,
     showToCamera,
   }) => {
-    const words = WORDS[language];
+    const { camera, common, coupons, qr } = wordsIn(language);
     const [{ code }] = await server.sql(`select
       staff.publish_announcement('秋のお彼岸 合同法要のご案内 Autumn equinox service', repeat('本堂にて行います。 All are welcome. ', 9)),
       staff.publish_coupon('見本生花店 Flower shop', '仏花10%引き 10% off altar flowers', '4901234567894', staff.today() + 9),
@@ -41,9 +17,9 @@ for (const language of ['en', 'ja'] as const) {
       staff.issue_qr('山田 太郎', '2024-01-31',
         services => '[{"title": "四十九日", "date": "2024-03-17", "venue": "見本会館 本堂"}]') as code`);
     const page = await newPhone({ language, width: 320, largeText: true });
-    const back = () => button(page, words.back).click();
+    const back = () => button(page, common.back).click();
 
-    await button(page, new RegExp(`^${words.announcements}.+1`)).click();
+    await button(page, new RegExp(`^${common.announcements}.+1`)).click();
     await audit(page);
     await button(page, /^秋のお彼岸/).click();
     await expect(text(page, /All are welcome/)).toBeVisible();
@@ -51,22 +27,22 @@ for (const language of ['en', 'ja'] as const) {
     await back();
     await back();
 
-    await tab(page, words.coupons).click();
+    await tab(page, common.tabs.Coupons).click();
     await audit(page);
     await button(page, /^見本生花店/).click();
     await audit(page);
-    await button(page, words.showAtCounter).click();
+    await button(page, coupons.showAtCounter).click();
     await audit(page);
-    await button(page, words.close).click();
+    await button(page, common.close).click();
     await back();
 
     await showToCamera(await QRCode.toBuffer('https://example.com'));
-    await tab(page, words.magnifier).click();
+    await tab(page, common.tabs.Magnifier).click();
     await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
     await audit(page);
-    await tab(page, words.home).click();
+    await tab(page, common.tabs.Home).click();
     await button(page, /QR/).click();
-    await expect(text(page, words.notRecognised)).toBeVisible();
+    await expect(text(page, qr.notRecognised.title)).toBeVisible();
     await audit(page);
     await back();
 
@@ -78,7 +54,7 @@ for (const language of ['en', 'ja'] as const) {
 
     await page.context().clearPermissions();
     await button(page, /QR/).click();
-    await expect(text(page, words.denied)).toBeVisible();
+    await expect(text(page, camera.denied.title)).toBeVisible();
     await audit(page);
   });
 }

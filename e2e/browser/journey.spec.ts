@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
 import { addDays, formatDate, standardServiceDate, standardServiceTitle, weekdayOf } from '@memorial/core';
-import { dialogButton, inDays } from '../support/notify';
-import { button, expect, field, tab, test, text } from '../support/test';
+import { inDays } from '../support/notify';
+import { button, dialogButton, expect, field, fill, tab, test, text } from '../support/test';
 import { like, wordsIn } from '../support/words';
 
 const FAMILIES = [
@@ -42,9 +41,6 @@ for (const { language, largeText, names, venues, mourner } of FAMILIES) {
       if (!process.env.SCREENSHOTS) return;
       await phone.waitForTimeout(4000);
       await phone.screenshot({ path: `${process.env.SCREENSHOTS}/${language}-${name}.png` });
-    };
-    const fill = async (phone: Page, values: Record<string, string>) => {
-      for (const [label, value] of Object.entries(values)) await field(phone, label).fill(value);
     };
     const register = async (values: Record<string, string>) => {
       await button(page, home.manual).click();

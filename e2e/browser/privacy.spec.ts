@@ -11,8 +11,8 @@ import {
 } from '../../testing/marked-account';
 import { dumpDatabase } from '../../testing/postgres';
 import type { TestServer } from '../../testing/server';
-import { signInAs } from '../support/notify';
-import { button, expect, field, launchApp, test, text } from '../support/test';
+import { signInAs } from '../support/club';
+import { button, expect, field, launchApp, tab, test, text } from '../support/test';
 
 const PERSON = `${MARK} person`;
 
@@ -33,6 +33,7 @@ function breakableBuiltIns(marked: string) {
   breakable('reminders', Notification, 'permission');
   breakable('photos', URL, 'createObjectURL');
   breakable('checksum', SubtleCrypto.prototype, 'digest');
+  breakable('camera', MediaDevices.prototype, 'getUserMedia');
   breakable('portrait', String.prototype, 'trim', (self) => `${self}`.endsWith(' person'));
 }
 
@@ -99,11 +100,15 @@ test('no failure on the phone puts a mark in a report or in the log', async ({ n
   await launchApp(page);
   await reported('record-unreadable', 'store-recovered', 'schedule-failed', 'photo-failed', 'upload-failed');
 
+  await breakOnly(page, 'camera', 'checksum');
+  await tab(page, 'Magnifier').click();
+  await reported('camera-failed');
+
   await button(page, 'Settings').click();
   await button(page, /^Your data/).click();
   await button(page, 'Save a copy').click();
-  // These two arise only on a phone.
-  await reported(...FAULT_CODES.filter((code) => code !== 'fatal-error' && code !== 'camera-failed'));
+  // This one arises only on a phone.
+  await reported(...FAULT_CODES.filter((code) => code !== 'fatal-error'));
 
   const onPhone = await page.evaluate(() => localStorage['fault-reports']);
   const stored = JSON.stringify(await server.sql('select * from staff.fault_reports'));

@@ -1,36 +1,26 @@
 import { LANGUAGES } from '@memorial/core';
 import { aPerson } from '../../testing/records';
 import { audit, button, expect, field, launchApp, test, text } from '../support/test';
+import { like, wordsIn } from '../support/words';
 
 const records = { deceased: [aPerson({ name: '山田 太郎', deathDate: '2024-01-31' })] };
 
-const WORDS = {
-  en: {
-    settings: 'Settings',
-    check: /Reminder check/,
-    off: 'Off',
-    mend: 'Open Settings',
-    allSet: 'Your reminders are set',
-  },
-  ja: { settings: '設定', check: /通知の確認/, off: 'オフ', mend: '設定を開く', allSet: '通知は予約されています' },
-};
-
 for (const language of LANGUAGES) {
-  const words = WORDS[language];
+  const { common, reminders } = wordsIn(language);
 
   test(`Settings and Reminder check hold at 320 wide with large text (${language})`, async ({ newPhone }) => {
     const page = await newPhone({ language, largeText: true, width: 320, records, permissions: [] });
-    await button(page, words.settings).click();
+    await button(page, common.settings).click();
     await expect(page.getByRole('switch')).toHaveCount(3);
     await audit(page);
 
-    await button(page, words.check).click();
-    await expect(text(page, words.off)).toBeVisible();
+    await button(page, like(reminders.check.title)).click();
+    await expect(text(page, reminders.check.off)).toBeVisible();
     await audit(page);
 
     await page.context().grantPermissions(['notifications']);
-    await button(page, words.mend).click();
-    await expect(text(page, words.allSet)).toBeVisible();
+    await button(page, common.openSettings).click();
+    await expect(text(page, reminders.check.allSet)).toBeVisible();
     await audit(page);
   });
 }

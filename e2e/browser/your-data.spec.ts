@@ -1,43 +1,24 @@
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
+import { LANGUAGES } from '@memorial/core';
 import { signIn } from '../../testing/api';
 import { aPerson } from '../../testing/records';
-import { signInAs } from '../support/notify';
-import { audit, button, expect, launchApp, test, text } from '../support/test';
+import { signInAs } from '../support/club';
+import { audit, button, dialogButton, expect, launchApp, test, text } from '../support/test';
+import { like, wordsIn } from '../support/words';
 
 const SAMPLE = fileURLToPath(new URL('../client-server/samples/backup-format-1.zip', import.meta.url));
 
-const WORDS = {
-  en: {
-    settings: 'Settings',
-    yourData: /^Your data/,
-    held: 'What is kept, and why',
-    reports: /^See the reports/,
-    restore: 'Restore from a copy',
-    signOut: 'Sign out that phone',
-    back: 'Back',
-    goOn: 'Go to Home',
-  },
-  ja: {
-    settings: '設定',
-    yourData: /^あなたのデータ/,
-    held: '保存する情報',
-    reports: /^報告の内容を見る/,
-    restore: '控えから戻す',
-    signOut: 'ログアウトする',
-    back: '戻る',
-    goOn: 'ホームへ戻る',
-  },
-};
+const ENGLISH = wordsIn('en');
 
-async function openYourData(page: Page, words = WORDS.en) {
-  await button(page, words.settings).click();
-  await button(page, words.yourData).click();
+async function openYourData(page: Page, words = ENGLISH) {
+  await button(page, words.common.settings).click();
+  await button(page, like(words.yourData.title)).click();
 }
 
-async function restoreFrom(page: Page, file: string, words = WORDS.en) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, words.restore).click()]);
+async function restoreFrom(page: Page, file: string, words = ENGLISH) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, words.backup.restore).click()]);
   await chooser.setFiles(file);
 }
 
@@ -56,7 +37,7 @@ test('a crash reaches the staff view, and its stack leads to the source line', a
   await page.route('**/diagnostics', (route) => route.abort());
   await openYourData(page);
   await breakHeldData(page);
-  await button(page, WORDS.en.held).click();
+  await button(page, ENGLISH.yourData.held.title).click();
 
   await expect(text(page, 'This screen could not be shown')).toBeVisible();
   await button(page, 'Go to Home').click();
@@ -102,7 +83,9 @@ test('a copy saved on one phone restores on another, with no account', async ({ 
   await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 48);
 });
 
-for (const [language, words] of Object.entries(WORDS)) {
+for (const language of LANGUAGES) {
+  const words = wordsIn(language);
+
   test(`Your data holds at 320 wide with large text (${language})`, async ({ newPhone, server }) => {
     const page = await newPhone({ language, largeText: true, width: 320 });
     const member = await server.join();
@@ -113,7 +96,7 @@ for (const [language, words] of Object.entries(WORDS)) {
     await audit(page);
     await button(page, /AQUOS wish/).click();
     await audit(page);
-    await button(page, words.signOut).click();
+    await dialogButton(page, words.yourData.phones.confirm).click();
     await expect(text(page, 'AQUOS wish')).toBeHidden();
     expect((await lost.call('GET', '/sync')).status).toBe(401);
 
@@ -122,17 +105,17 @@ for (const [language, words] of Object.entries(WORDS)) {
     await audit(page);
     await page.keyboard.press('Escape');
 
-    await button(page, words.held).click();
+    await button(page, words.yourData.held.title).click();
     await audit(page);
-    await button(page, words.back).click();
+    await button(page, words.common.back).click();
     await breakHeldData(page);
-    await button(page, words.held).click();
-    await expect(button(page, words.goOn)).toBeVisible();
+    await button(page, words.yourData.held.title).click();
+    await expect(button(page, words.reports.crashed.goOn)).toBeVisible();
     await audit(page);
 
-    await button(page, words.goOn).click();
+    await button(page, words.reports.crashed.goOn).click();
     await openYourData(page, words);
-    await button(page, words.reports).click();
+    await button(page, like(words.reports.see)).click();
     await expect(text(page, /code: render-error/)).toBeVisible();
     await audit(page);
   });

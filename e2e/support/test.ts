@@ -1,12 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { test as base, expect, type Page } from '@playwright/test';
+import { DEFAULT_SETTINGS, japanClock, japanInstant } from '@memorial/core';
 import { startTestServer, type TestServer } from '../../testing/server';
 import { startSmtpSink, type SmtpSink } from '../../testing/smtp';
 import { installApp, launchApp, type PhoneOptions } from './phone';
 
 export { expect };
 export { audit } from './audit';
-export { button, field, launchApp, tab, text } from './phone';
+export { button, dialogButton, field, fill, launchApp, tab, text } from './phone';
 
 interface Fixtures {
   inbox: SmtpSink;
@@ -16,12 +18,28 @@ interface Fixtures {
   newPhone(options?: PhoneOptions): Promise<Page>;
   /** Uncaught errors of every phone. They fail the test unless it takes them out. */
   crashes: Error[];
+  quietMinutes: void;
 }
 
 const WEB_DIR = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
+/** How long to wait so that a test of this length spans neither midnight nor the reminder time in Japan. */
+function waitBefore(lengthMs: number): number {
+  const { date } = japanClock(new Date(Date.now() + lengthMs));
+  const waits = ['00:00', DEFAULT_SETTINGS.reminderTime].map((time) => +japanInstant({ date, time }) - Date.now());
+  return waits.find((wait) => wait > 0 && wait <= lengthMs) ?? 0;
+}
+
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern */
 export const test = base.extend<Fixtures>({
+  // The server and its database run on the real clock, where a new day or a due reminder would change the screen.
+  quietMinutes: [
+    async ({}, use, { timeout }) => {
+      await sleep(waitBefore(timeout));
+      await use();
+    },
+    { auto: true, timeout: 0 },
+  ],
   async inbox({}, use) {
     const inbox = await startSmtpSink();
     await use(inbox);

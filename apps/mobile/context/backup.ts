@@ -8,7 +8,7 @@ import { pickFile } from '@/device/file-picker';
 import { photoFiles } from '@/device/photo-files';
 import { shareFile } from '@/device/share-file';
 import { describeRestore } from './backup-wording';
-import { choose, confirm } from './dialog';
+import { choose, confirm, tell } from './dialog';
 import { currentSettings, editor, store } from './records';
 import { session } from './session';
 import { showSuccess } from './toast';
@@ -16,9 +16,6 @@ import { i18n } from './translation';
 
 const parts = { store, editor, photos: photoFiles };
 const sha256: Sha256 = (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes);
-
-const tell = (title: string, message: string): Promise<unknown> =>
-  choose({ title, message, choices: [], cancel: i18n.t('common.close') });
 
 /** Hands the file to the share sheet, which does not tell whether the user then kept it. */
 export async function saveCopy(): Promise<void> {

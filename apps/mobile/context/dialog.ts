@@ -48,3 +48,7 @@ export async function confirm({
   const look = destructive ? 'danger' : 'filled';
   return (await choose({ ...question, choices: [{ value: 'yes', label, look }] })) === 'yes';
 }
+
+/** Something to read, with nothing to decide. */
+export const tell = (title: string, message: string): Promise<unknown> =>
+  choose({ title, message, choices: [], cancel: i18n.t('common.close') });

@@ -1,14 +1,9 @@
 import { openSystemPage, type SystemPage } from '@/device/system-settings';
-import { choose } from './dialog';
+import { tell } from './dialog';
 import { i18n } from './translation';
 
 /** What every "Open Settings" button does: opens the system's page, or says how to get there. */
 export async function openSystemSettings(page: SystemPage = 'app'): Promise<void> {
   if (await openSystemPage(page)) return;
-  await choose({
-    title: i18n.t('settings.inBrowser.title'),
-    message: i18n.t('settings.inBrowser.message'),
-    choices: [],
-    cancel: i18n.t('common.close'),
-  });
+  await tell(i18n.t('settings.inBrowser.title'), i18n.t('settings.inBrowser.message'));
 }

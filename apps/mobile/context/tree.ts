@@ -9,7 +9,7 @@ import {
   type TreeMember,
 } from '@memorial/core';
 import { navigationRef } from '@/app/routes';
-import { choose } from './dialog';
+import { choose, tell } from './dialog';
 import { editor, newId, store } from './records';
 import { showSuccess } from './toast';
 import { i18n } from './translation';
@@ -23,8 +23,7 @@ export function treeAccepts({ newMember, link }: { newMember?: boolean; link?: K
   const full = newMember && treeMembers.length >= LIMITS.treeMembers;
   const problem = full ? 'full' : link && linkProblem(settleLinks(treeLinks).valid, link);
   if (!problem) return true;
-  const title = i18n.t('tree.refused');
-  void choose({ title, message: describeProblem(problem), choices: [], cancel: i18n.t('common.close') });
+  void tell(i18n.t('tree.refused'), describeProblem(problem));
   return false;
 }
 

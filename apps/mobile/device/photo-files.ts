@@ -13,7 +13,6 @@ function existing(id: string): File | undefined {
 }
 
 export const photoFiles = observable({
-  has: async (id) => fileOf(id).exists,
   async list() {
     const names = folder().exists
       ? folder()

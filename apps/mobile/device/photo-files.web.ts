@@ -13,7 +13,6 @@ async function blobOf(id: string): Promise<Blob | undefined> {
 
 export const photoFiles = observable({
   read,
-  has: async (id) => (await read(id)) !== undefined,
   list: () => keys<string>(table),
   // Copied, because IndexedDB would keep the whole buffer that the bytes are a view of.
   write: (id, bytes) => set(id, bytes.slice(), table),

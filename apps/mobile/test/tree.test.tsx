@@ -19,7 +19,7 @@ async function openTree() {
 }
 
 async function link(name, other, relation) {
-  await tap(`Relative of ${name}: add`);
+  await tap(`Add a relative of ${name}`);
   await tap('Link someone already in the tree');
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name: other }).at(-1)));
   await tap(relation);
@@ -38,7 +38,7 @@ it('begins with a registered person, checks the dates, and adds a spouse', async
   await tap('Male', 'radio');
   await tap('Save');
 
-  await tap('Relative of Taro: add');
+  await tap('Add a relative of Taro');
   await tap('Add spouse');
   await type('Name (required)', 'Hanako');
   await tap('Save');
@@ -55,7 +55,7 @@ it('links a second parent, refuses a third and a cycle, and removes links with t
   await link('Ichiro', 'Hanako', 'Parent');
   await waitFor(() => expect(records().treeLinks).toHaveLength(2));
 
-  await tap('Relative of Ichiro: add');
+  await tap('Add a relative of Ichiro');
   await tap('Add parent');
   await screen.findByText('A member can have at most 2 parents.');
   await tap('Close');

@@ -1,5 +1,6 @@
 import { aPerson } from '../../../testing/records';
-import { addressRow, signInAs } from '../../support/notify';
+import { signInAs } from '../../support/club';
+import { addressRow } from '../../support/notify';
 import { button, expect, field, test, text } from '../../support/test';
 
 test('check 7: an 11th notify e-mail is refused with a limit message', async ({ newPhone, server }) => {

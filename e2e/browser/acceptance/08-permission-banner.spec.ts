@@ -15,7 +15,7 @@ test('check 8: with notifications denied, Home shows the permission banner and t
   await audit(page);
 
   await button(page, 'Open Settings').click();
-  await expect(page.getByRole('dialog')).toContainText("browser's settings");
+  await expect(page.getByRole('dialog')).toContainText('browser’s settings');
   await button(page, 'Close').click();
 
   await page.context().grantPermissions(['notifications']);

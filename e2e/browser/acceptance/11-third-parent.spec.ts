@@ -1,4 +1,4 @@
-import { signInAs } from '../../support/notify';
+import { signInAs } from '../../support/club';
 import { button, expect, field, tab, test, text } from '../../support/test';
 
 test('check 11: a third parent is refused', async ({ newPhone, server }) => {
@@ -13,7 +13,7 @@ test('check 11: a third parent is refused', async ({ newPhone, server }) => {
   }
 
   async function addParent() {
-    await button(page, 'Relative of Ichiro: add').click();
+    await button(page, 'Add a relative of Ichiro').click();
     await button(page, 'Add parent').click();
   }
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { aPicture } from '../../../testing/photos';
 import { aPerson, aService, aTreeMember } from '../../../testing/records';
-import { button, expect, field, launchApp, tab, test, text } from '../../support/test';
+import { button, expect, fill, launchApp, tab, test, text } from '../../support/test';
 
 const MEMBER = { 'E-mail address': 'hanako@example.com', Password: 'a long password' };
 const DETAILS = {
@@ -10,10 +10,6 @@ const DETAILS = {
   'Phone number': '０９０ー１２３４ー５６７８',
   'Date of birth': 'S25.4.1',
 };
-
-async function fill(page: Page, values: Record<string, string>) {
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
-}
 
 const portraitWidths = (page: Page) =>
   page

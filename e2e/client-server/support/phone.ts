@@ -74,7 +74,6 @@ async function launch(device: ReturnType<typeof newDevice>) {
   });
   const files = device.photoFiles;
   const photos = observable({
-    has: async (id) => files.has(id),
     list: async () => [...files.keys()],
     read: async (id) => files.get(id),
     write: (id, bytes) => write(() => files.set(id, bytes)),

@@ -59,13 +59,13 @@ export function NotifyEmailsScreen({ route, navigation }: ScreenProps<'NotifyEma
           <View style={tw`flex-row flex-wrap gap-2`}>
             <PillButton
               look="outline"
-              label={t('notify.signIn')}
+              label={t('account.signIn.title')}
               onPress={() => navigation.navigate('SignIn')}
               style={tw`grow`}
             />
             <PillButton
               look="outline"
-              label={t('notify.join')}
+              label={t('club.join')}
               onPress={() => navigation.popTo('Tabs', { screen: 'Club' })}
               style={tw`grow`}
             />

@@ -7,7 +7,7 @@ import { ToggleRow } from '@/components/input/ToggleRow';
 import { Notice } from '@/components/item/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { choose } from '@/context/dialog';
+import { tell } from '@/context/dialog';
 import { describeQrFailure, qrCodes } from '@/context/qr';
 import { newId } from '@/context/records';
 import { useRecord } from '@/hooks/useRecords';
@@ -36,7 +36,7 @@ export function QrConfirmScreen({ route: { params: scanned } }: ScreenProps<'QrC
       await qrCodes.redeem(scanned);
     } catch (error) {
       const { title = t('qr.confirm.notSaved'), message } = describeQrFailure(error);
-      void choose({ title, message, choices: [], cancel: t('common.close') });
+      void tell(title, message);
       return false;
     }
     return {

@@ -1,7 +1,8 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Panel, Rule } from '@/components/layout/Panel';
+import { Panel } from '@/components/layout/Panel';
+import { RuledList } from '@/components/layout/RuledList';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Words } from '@/components/text/Words';
@@ -15,15 +16,14 @@ function Place({
 }): ReactElement {
   return (
     <Section title={title}>
-      {Object.values(items).map(({ what, why }, place) => (
-        <Fragment key={what}>
-          {place > 0 && <Rule />}
-          <View accessible>
+      <RuledList>
+        {Object.values(items).map(({ what, why }) => (
+          <View key={what} accessible>
             <Words type="strong">{what}</Words>
             <Words tone="secondary">{why}</Words>
           </View>
-        </Fragment>
-      ))}
+        ))}
+      </RuledList>
     </Section>
   );
 }

@@ -45,7 +45,7 @@ export function CameraScreen({ title, children }: Props): ReactElement {
         ) : (
           <PillButton label={t('common.retry')} onPress={() => setFailed(false)} />
         )}
-        <PillButton look="outline" label={t('camera.enterManually')} onPress={enterManually} />
+        <PillButton look="outline" label={t('home.manual')} onPress={enterManually} />
       </EmptyState>
     );
   }

@@ -9,19 +9,19 @@ export function MemberFacts({ profile: { account, member } }: { profile: Profile
   const { t } = useTranslation();
   const language = useLanguage();
   const facts = [
-    ['fullName', member.fullName],
-    ['reading', member.reading],
-    ['birthDate', formatDate(member.birthDate, language)],
-    ['phone', member.phone],
-    ['email', account.email],
-    ['memberNo', member.memberNo],
-    ['consentAt', formatDate(localClock(new Date(member.consentAt)).date, language)],
-    ['accountId', account.id],
+    ['club.fullName', member.fullName],
+    ['club.reading', member.reading],
+    ['club.birthDate', formatDate(member.birthDate, language)],
+    ['club.phone', member.phone],
+    ['account.fields.email', account.email],
+    ['club.card.number', member.memberNo],
+    ['yourData.consentAt', formatDate(localClock(new Date(member.consentAt)).date, language)],
+    ['yourData.accountId', account.id],
   ] as const;
   return (
-    <Section title={t('yourData.details.title')}>
+    <Section title={t('club.details')}>
       {facts.map(([name, value]) => (
-        <FactRow key={name} label={t(`yourData.details.${name}`)} value={value} />
+        <FactRow key={name} label={t(name)} value={value} />
       ))}
     </Section>
   );

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate, localClock, phoneListSchema, type SignedInPhone } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
 import { Spinner } from '@/components/item/Spinner';
-import { Rule } from '@/components/layout/Panel';
+import { RuledList } from '@/components/layout/RuledList';
 import { Section } from '@/components/layout/Section';
 import { Words } from '@/components/text/Words';
 import { api, describeCallFailure } from '@/context/api';
@@ -61,12 +61,11 @@ export function SignedInPhones({ accountId }: { accountId: string }): ReactEleme
   });
   return (
     <Section title={t('yourData.phones.title')}>
-      {data?.map((phone, place) => (
-        <Fragment key={phone.id}>
-          {place > 0 && <Rule />}
-          <PhoneRow phone={phone} onSignedOut={refetch} />
-        </Fragment>
-      ))}
+      <RuledList>
+        {(data ?? []).map((phone) => (
+          <PhoneRow key={phone.id} phone={phone} onSignedOut={refetch} />
+        ))}
+      </RuledList>
       {!data && !error && <Spinner />}
       {error && (
         <>

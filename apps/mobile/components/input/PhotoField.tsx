@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/item/Notice';
 import { Portrait } from '@/components/item/Portrait';
 import { tw } from '@/constants/theme';
 import { newId } from '@/context/records';
+import { openSystemSettings } from '@/context/system-settings';
 import { photoFiles } from '@/device/photo-files';
 import { pickPhoto, type PhotoSource } from '@/device/photo-picker';
 import { useAction } from '@/hooks/useAction';
@@ -66,7 +66,7 @@ export function PhotoField<Values extends FieldValues, Output>({ control, name }
       </View>
       {refused && (
         <Notice message={t('fields.photo.cameraRefused')}>
-          <PillButton look="outline" label={t('common.openSettings')} onPress={openSettings} />
+          <PillButton look="outline" label={t('common.openSettings')} onPress={() => openSystemSettings('app')} />
         </Notice>
       )}
     </View>

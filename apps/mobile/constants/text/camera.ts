@@ -8,7 +8,6 @@ export const camera = defineText(
         'The app uses the camera to read the QR code from your funeral company and to enlarge small print. Please allow it in the phone’s settings.',
     },
     failed: { title: 'The camera could not start', message: 'Close any other app that is using it, then try again.' },
-    enterManually: 'Enter manually',
     noPicture: 'The camera gave no picture. Please try again.',
     magnifier: {
       zoom: 'Zoom',
@@ -31,7 +30,6 @@ export const camera = defineText(
       title: 'カメラを起動できませんでした',
       message: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
     },
-    enterManually: '手で入力する',
     noPicture: '撮影できませんでした。もう一度お試しください。',
     magnifier: {
       zoom: '倍率',
@@ -39,9 +37,9 @@ export const camera = defineText(
       larger: '大きくする',
       lightOn: 'ライト点灯',
       lightOff: 'ライト消灯',
-      freeze: '止める',
-      resume: '動かす',
-      frozen: '止めた画面',
+      freeze: '静止する',
+      resume: '再開する',
+      frozen: '静止した画面',
     },
   },
 );

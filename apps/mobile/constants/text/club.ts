@@ -31,7 +31,7 @@ export const club = defineText(
       suspended: 'Suspended',
     },
     suspended:
-      'Your membership is suspended, so no service e-mails are sent. Backup continues. Please contact our staff.',
+      'Your membership is suspended, so no service e-mails are sent. Backup continues. Please contact your funeral company.',
     confirm: {
       title: 'Please confirm your e-mail address',
       message: 'Open the link that we sent to {{email}}. Relatives can then reply to your service e-mails.',
@@ -56,7 +56,7 @@ export const club = defineText(
     notice: {
       title: '個人情報の取り扱い',
       stored: '会員の管理と新しい端末への引き継ぎのために、会員情報と、記録や写真のバックアップをお預かりします。',
-      staff: '会員情報は当社の担当者が確認し、会員に関するご連絡に使うことがあります。',
+      staff: '会員情報は葬儀社の担当者が確認し、会員に関するご連絡に使うことがあります。',
       relatives: 'ご親族のメールアドレスは、法要の案内メールをお送りするためにだけ使います。',
       deletion: 'アカウントは「設定」からいつでも削除できます。削除すると、これらはすべてサーバーから消去されます。',
     },
@@ -70,7 +70,7 @@ export const club = defineText(
       suspended: '利用停止中',
     },
     suspended:
-      '会員資格が停止中のため、案内メールは送られません。バックアップは続きます。担当者にお問い合わせください。',
+      '会員資格が停止中のため、案内メールは送られません。バックアップは続きます。葬儀社にお問い合わせください。',
     confirm: {
       title: 'メールアドレスの確認をお願いします',
       message:

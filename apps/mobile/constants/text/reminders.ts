@@ -20,11 +20,11 @@ export const reminders = defineText(
       },
       blocked: {
         title: 'Notifications are off',
-        message: "Reminders cannot reach you. Please turn on notifications in the phone's settings.",
+        message: 'Reminders cannot reach you. Please turn on notifications in the phone’s settings.',
       },
       channelOff: {
         title: 'Reminder notifications are off',
-        message: "Please turn on “Memorial days and services” in the phone's settings.",
+        message: 'Please turn on “Memorial days and services” in the phone’s settings.',
       },
       failed: {
         title: 'Some reminders could not be set',
@@ -40,8 +40,8 @@ export const reminders = defineText(
         'In a browser they arrive only while this page is open. The phone app reminds you when it is closed too.',
       noOne: {
         title: 'There is nothing to remind you of yet',
-        message: 'Reminders are set as soon as you register a person.',
-        add: 'Register a person',
+        message: 'Reminders are set as soon as you add a person.',
+        add: 'Add a person',
       },
       switchedOff: {
         some: 'Some kinds of reminder are switched off',
@@ -53,12 +53,12 @@ export const reminders = defineText(
       permission: 'Notifications',
       on: 'On',
       off: 'Off',
-      held: 'Waiting',
+      held: 'Set',
       count_one: '1 reminder',
       count_other: '{{count}} reminders',
       next: 'Next',
       nextFor: 'For',
-      covered: 'Covered through',
+      covered: 'Set through',
       everything: 'Every planned day',
       coveredNote: 'The phone holds the nearest 60. Open the app before that date and it sets the next ones.',
       rebuilt: 'Last updated',
@@ -67,9 +67,9 @@ export const reminders = defineText(
         signedOut:
           'You are not signed in, so this phone backs nothing up and sends no e-mail to relatives. Reminders work all the same.',
         join: 'Join or sign in',
-        mailFine: 'No e-mail is in trouble.',
+        mailFine: 'No e-mail needs your attention.',
         mailUnknown: 'The e-mails can be checked once this phone reaches the server.',
-        mailOnHold: 'No e-mail goes out while your membership is suspended. Please contact the funeral company.',
+        mailOnHold: 'No e-mail goes out while your membership is suspended. Please contact your funeral company.',
         mailTroubled: 'Some e-mails need your attention. They are listed at the top of this screen.',
       },
     },

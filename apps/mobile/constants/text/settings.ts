@@ -18,10 +18,10 @@ export const settings = defineText(
     large: 'Large',
     language: 'Language',
     data: 'Privacy',
-    yourDataDetail: 'What is held, export and restore',
+    yourDataDetail: 'What is kept, and saving or restoring a copy',
     version: 'Version {{version}}',
     inBrowser: {
-      title: "Change this in the browser's settings",
+      title: 'Change this in the browser’s settings',
       message: 'Select the icon at the left of the address bar, allow it for this site, then load the page again.',
     },
   },
@@ -41,7 +41,7 @@ export const settings = defineText(
     large: '大きい',
     language: '言語',
     data: 'プライバシー',
-    yourDataDetail: '保存している情報、書き出しと復元',
+    yourDataDetail: '保存する情報の確認、記録の控え',
     version: 'バージョン {{version}}',
     inBrowser: {
       title: 'ブラウザの設定で変更してください',

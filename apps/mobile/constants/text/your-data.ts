@@ -3,19 +3,10 @@ import { defineText } from './define-text';
 export const yourData = defineText(
   {
     title: 'Your data',
-    whereSignedIn: 'Your records are kept on this phone, and with your account on the company’s server.',
+    whereSignedIn: 'Your records are kept on this phone, and with your account on the funeral company’s server.',
     whereSignedOut: 'You are not signed in, so this phone sends none of your records anywhere.',
-    details: {
-      title: 'Your details',
-      fullName: 'Name',
-      reading: 'Reading',
-      birthDate: 'Date of birth',
-      phone: 'Phone',
-      email: 'E-mail (your ID)',
-      memberNo: 'Member number',
-      consentAt: 'Consent given',
-      accountId: 'Account number',
-    },
+    consentAt: 'Consent given',
+    accountId: 'Account identifier',
     phones: {
       title: 'Signed-in phones',
       unnamed: 'Phone or browser',
@@ -32,7 +23,7 @@ export const yourData = defineText(
     held: {
       title: 'What is kept, and why',
       onPhone: 'On this phone',
-      onServer: 'On the company’s server',
+      onServer: 'On the funeral company’s server',
       phone: {
         records: {
           what: 'Your records and photos',
@@ -47,7 +38,7 @@ export const yourData = defineText(
       server: {
         member: {
           what: 'Your member details, if you join',
-          why: 'Name, reading, date of birth, phone and e-mail, for your membership and to sign you in. The company’s staff can see them.',
+          why: 'Name, reading, date of birth, phone and e-mail, for your membership and to sign you in. The funeral company’s staff can see them.',
         },
         records: {
           what: 'Your records and photos, once you sign in',
@@ -79,22 +70,13 @@ export const yourData = defineText(
   },
   {
     title: 'あなたのデータ',
-    whereSignedIn: '記録は、この端末と、運営会社のサーバーに保存されています。',
+    whereSignedIn: '記録は、この端末と、葬儀社のサーバーに保存されています。',
     whereSignedOut: 'ログインしていないため、この端末の記録はどこにも送られません。',
-    details: {
-      title: 'ご登録の内容',
-      fullName: 'お名前',
-      reading: 'ふりがな',
-      birthDate: '生年月日',
-      phone: '電話番号',
-      email: 'メールアドレス（ID）',
-      memberNo: '会員番号',
-      consentAt: '同意した日',
-      accountId: 'アカウントの識別番号',
-    },
+    consentAt: '同意した日',
+    accountId: 'アカウントの識別番号',
     phones: {
       title: 'ログイン中の端末',
-      unnamed: '端末またはブラウザー',
+      unnamed: '端末またはブラウザ',
       current: 'この端末',
       signedInAt: 'ログイン：{{date}}',
       lastSeenAt: '最終利用：{{date}}',
@@ -108,7 +90,7 @@ export const yourData = defineText(
     held: {
       title: '保存する情報',
       onPhone: 'この端末に保存するもの',
-      onServer: '運営会社が保存するもの',
+      onServer: '葬儀社が保存するもの',
       phone: {
         records: {
           what: '記録と写真',
@@ -123,7 +105,7 @@ export const yourData = defineText(
       server: {
         member: {
           what: '会員情報（入会した場合）',
-          why: 'お名前、ふりがな、生年月日、電話番号、メールアドレスを、会員の管理とログインに使います。運営会社の担当者が確認できます。',
+          why: 'お名前、ふりがな、生年月日、電話番号、メールアドレスを、会員の管理とログインに使います。葬儀社の担当者が確認できます。',
         },
         records: {
           what: '記録と写真（ログインした場合）',
@@ -146,10 +128,10 @@ export const yourData = defineText(
           why: '同じコードを二度使えないようにするためです。アカウントを削除しても、コードは使用済みのままです。',
         },
       },
-      deletion: '設定からアカウントを削除すると、サーバーにあるお客様のデータは消えます。この端末の記録は残ります。',
+      deletion: '設定からアカウントを削除すると、サーバーにあるあなたのデータは消えます。この端末の記録は残ります。',
       qrReader:
         'QRコードの読み取りには、Googleの部品を使っています。その動作状況はGoogleに送られますが、画像は送られません。',
-      noTracking: 'お客様の行動を追跡することや、広告会社・提携店にデータを渡すことはありません。',
+      noTracking: '利用者の行動を追跡することや、広告会社・提携店にデータを渡すことはありません。',
     },
   },
 );

@@ -5,7 +5,6 @@ export const PHOTO_TYPE = 'image/jpeg';
 
 /** The photos on this phone, by id. An id always names the same picture. */
 export interface PhotoFiles {
-  has(id: string): Promise<boolean>;
   list(): Promise<string[]>;
   /** Nothing when the photo is not on this phone. */
   read(id: string): Promise<Uint8Array | undefined>;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FaultReporter } from '@memorial/core';
+import { createLane } from '../lane';
 import { rebuildOnce, type RebuildOutcome, type RebuildParts } from './rebuild';
 import type { NotificationPermission } from './scheduler';
 
@@ -34,11 +35,10 @@ export function createReminderKeeper(parts: RebuildParts & { reportFault: FaultR
   const status = createStore<ReminderStatus>(() => ({ held: [], failed: false }));
   // A force stop, or Android's pause of an unused app, ends the process and its alarms together.
   let alarmsInDoubt = true;
-  let last = Promise.resolve();
-  let waiting: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function run(): Promise<void> {
+    clearTimeout(retry);
     const rearm = alarmsInDoubt && parts.scheduler.listsLostAlarms;
     alarmsInDoubt = false;
     const { errors, ...outcome } = await rebuildOnce(parts, rearm).catch((error: unknown): RebuildOutcome => ({
@@ -56,14 +56,7 @@ export function createReminderKeeper(parts: RebuildParts & { reportFault: FaultR
     status.setState({ ...outcome, failed, ...(!errors.length && { rebuiltAt: Date.now() }) });
   }
 
-  function rebuild(): Promise<void> {
-    waiting ??= last.then(() => {
-      waiting = undefined;
-      clearTimeout(retry);
-      return run();
-    });
-    return (last = waiting);
-  }
+  const { run: rebuild } = createLane(run);
 
   return {
     status,

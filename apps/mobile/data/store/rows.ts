@@ -1,6 +1,6 @@
 import { parseRecord, RECORD_KINDS, type RecordKind, type SyncedRecord } from '@memorial/core';
 
-export const STORE_FORMAT = 1;
+const STORE_FORMAT = 1;
 
 /** An edit whose stamp has not been checked against the server's clock yet. */
 export interface Draft {

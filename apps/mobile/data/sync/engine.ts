@@ -3,11 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FaultReporter } from '@memorial/core';
 import { TokenUnreadable, type SessionKeeper } from '../account/session';
 import { ApiFailure, ApiTimeout, failureCode, TIMEOUT_MS, withToken } from '../api/client';
+import { createLane, type Lane } from '../lane';
 import type { PhotoFiles } from '../photos/photo-files';
 import type { RecordStore } from '../store/record-store';
 import { exchangePhotos } from './exchange-photos';
 import { exchangeRecords } from './exchange-records';
-import { createLane, type Lane } from './lane';
 import type { Attempt, SyncFailure, SyncState } from './state';
 
 const LONGEST_TIMEOUT_MS = 10 * 60_000;

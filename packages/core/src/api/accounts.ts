@@ -95,7 +95,6 @@ export type SessionAnswer = z.infer<typeof sessionAnswerSchema>;
 export type MemberDetails = z.infer<typeof memberDetailsSchema>;
 export type RegisterBody = z.infer<typeof registerBodySchema>;
 export type LoginBody = z.infer<typeof loginBodySchema>;
-export type ResetRequestBody = z.infer<typeof resetRequestBodySchema>;
 export type ResetConfirmBody = z.infer<typeof resetConfirmBodySchema>;
 export type ChangePasswordBody = z.infer<typeof changePasswordBodySchema>;
 export type SignedInPhone = z.infer<typeof signedInPhoneSchema>;

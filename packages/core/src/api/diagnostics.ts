@@ -6,7 +6,7 @@ import { ERROR_STATUS, type ErrorCode } from './errors';
 // Every word in a report comes from one of these lists, so no report can quote a name. Only ever add to them:
 // older apps go on sending the old words.
 
-export const ERROR_CLASSES = [
+const ERROR_CLASSES = [
   'Error',
   'TypeError',
   'RangeError',

@@ -5,9 +5,9 @@ import { deceasedSchema, idSchema, instantSchema, serviceSchema } from '../recor
 export const MAIL_PATHS = {
   /** GET */
   overview: '/mail',
-  /** POST `SendNowRequest`. Sync first: 404 if the server lacks the service, 409 if it is not planned or has begun. */
+  /** POST `sendNowRequestSchema`. Sync first: 404 if the server lacks the service, 409 if it is not planned or has begun. */
   sendNow: '/mail/send-now',
-  /** POST `ResendRequest`. 404 for an unknown delivery; 409 if its service or address is gone, or the service has begun. */
+  /** POST `resendRequestSchema`. 404 for an unknown delivery; 409 if its service or address is gone, or the service has begun. */
   resend: '/mail/resend',
   /** POST `ChangeNoticeRequest`. Sync first. Repeating it sends nothing more; nor does it fail if nobody was mailed. */
   notices: '/mail/notices',
@@ -77,10 +77,8 @@ export const mayHaveArrived = ({ state }: { state: string }): boolean =>
   state === 'sent' || state === 'unconfirmed' || state === 'sent_earlier';
 
 export const sendNowRequestSchema = z.object({ serviceId: idSchema });
-export type SendNowRequest = z.infer<typeof sendNowRequestSchema>;
 
 export const resendRequestSchema = z.object({ deliveryId: idSchema });
-export type ResendRequest = z.infer<typeof resendRequestSchema>;
 
 const mailedServiceSchema = serviceSchema.pick({
   id: true,

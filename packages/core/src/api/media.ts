@@ -11,6 +11,3 @@ export const photoAnswerSchema = z.object({ id: z.string(), url: z.string() });
 
 /** The answer of `GET /media`: every photo that the server holds for the account. */
 export const photoListSchema = z.object({ ids: z.array(z.string()) });
-
-export type PhotoAnswer = z.infer<typeof photoAnswerSchema>;
-export type PhotoList = z.infer<typeof photoListSchema>;

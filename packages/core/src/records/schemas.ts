@@ -7,7 +7,7 @@ import { boundedText, requiredText } from './text-fields';
 
 export const idSchema = z.guid().toLowerCase();
 export const calendarDateSchema = z.iso.date().refine((date) => date >= EARLIEST_DATE && date <= LATEST_DATE);
-export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** Always UTC with milliseconds, so that stamps compare as strings. */
 export const instantSchema = z.iso

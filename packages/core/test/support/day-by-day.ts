@@ -5,7 +5,7 @@ const DAY_MS = 86_400_000;
 
 export const daysLater = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
-export function kindOfDay(deathDate, date) {
+function kindOfDay(deathDate, date) {
   if (date.slice(0, 7) <= deathDate.slice(0, 7)) return undefined;
   const [day, deathDay] = [date.slice(8), deathDate.slice(8)];
   const isTheDay = day === deathDay || (day < deathDay && day >= '28' && daysLater(date, 1).endsWith('-01'));

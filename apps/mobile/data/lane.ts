@@ -1,4 +1,4 @@
-import { createTurns } from '../turns';
+import { createTurns } from './turns';
 
 export interface Lane {
   /** Resolves with a run that starts after this call. Calls made while one is under way share the next. */
