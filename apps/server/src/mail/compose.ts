@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { serviceAttachment, serviceMessage, singleLine, type MailFacts } from '@memorial/core';
 import addressparser from 'nodemailer/lib/addressparser';
 import { encode, wrap } from 'nodemailer/lib/base64';
@@ -27,7 +27,7 @@ export interface Recipient {
 
 export function companyOf(mailFrom: string, publicUrl: string): Company {
   const { name = '', address = '' } = addressparser(mailFrom, { flatten: true })[0] ?? {};
-  return { name, address, publicUrl: publicUrl.replace(/\/+$/, '') };
+  return { name, address, publicUrl };
 }
 
 const stopLink = (company: Company, id: string): string => `${company.publicUrl}${STOP_PATH}/${id}`;
@@ -35,54 +35,74 @@ const stopLink = (company: Company, id: string): string => `${company.publicUrl}
 /** The same on a resend, so that a mailbox that did get the first copy can drop the second. */
 const messageKey = (id: string): string => createHash('sha256').update(id).digest('hex').slice(0, 32);
 
+interface Content {
+  subject: string;
+  text: string;
+  calendar: string;
+}
+
+export function contentOf(company: Company, { facts, revision }: Letter, to: Recipient, now: Date): Content {
+  const { subject, text } = serviceMessage(facts, stopLink(company, to.id));
+  return { subject, text: text.replaceAll('\n', '\r\n'), calendar: serviceAttachment(facts, revision, now) };
+}
+
+// Every part is base64, which cannot hold a boundary, so one serves all messages.
+const BOUNDARY = randomBytes(8).toString('hex');
+
+const bodyOptions = ({ text, calendar }: Omit<Content, 'subject'>): MailComposerOptions => ({
+  baseBoundary: BOUNDARY,
+  text: { content: text, contentTransferEncoding: 'base64' },
+  attachments: [
+    {
+      filename: 'memorial-service.ics',
+      contentType: 'text/calendar; charset=utf-8; method=PUBLISH',
+      content: calendar,
+    },
+  ],
+});
+
 /** One whole message, as nodemailer takes it. */
-export function messageOptions(company: Company, letter: Letter, to: Recipient, now: Date): MailComposerOptions {
+export function messageOptions(company: Company, letter: Letter, to: Recipient, content: Content): MailComposerOptions {
   const { facts } = letter;
-  const link = stopLink(company, to.id);
-  const { subject, text } = serviceMessage(facts, link);
   return {
     from: { name: company.name, address: company.address },
     replyTo: facts.replyable ? { name: singleLine(facts.senderName), address: letter.ownerAddress } : undefined,
     to: to.address,
     messageId: `<${messageKey(to.id)}@${company.address.split('@').pop()}>`,
-    subject,
-    text: { content: text.replaceAll('\n', '\r\n'), contentTransferEncoding: 'base64' },
+    subject: content.subject,
     headers: {
-      'List-Unsubscribe': { prepared: true, value: `<${link}>` },
+      'List-Unsubscribe': { prepared: true, value: `<${stopLink(company, to.id)}>` },
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
       'Auto-Submitted': 'auto-generated',
     },
-    attachments: [
-      {
-        filename: 'memorial-service.ics',
-        contentType: 'text/calendar; charset=utf-8; method=PUBLISH',
-        content: serviceAttachment(facts, letter.revision, now),
-      },
-    ],
+    ...bodyOptions(content),
   };
 }
 
 // Random, so that no typed text can be taken for one of the places to fill.
 const BLANK: Recipient = { id: randomUUID(), address: `${randomUUID()}@blank.invalid` };
 const BLANK_KEY = messageKey(BLANK.id);
-const BLANK_TEXT = randomUUID();
-const PLACES = new RegExp(`(${BLANK.address}|${BLANK.id}|${BLANK_KEY}|${encode(BLANK_TEXT).replaceAll('+', '\\+')})`);
+const BLANK_PART = randomUUID();
+
+const blankMessage = await new MailComposer(bodyOptions({ text: BLANK_PART, calendar: BLANK_PART })).compile().build();
+const [BEFORE_TEXT, BEFORE_CALENDAR, END] = `${blankMessage.subarray(blankMessage.indexOf('\r\n\r\n'))}`.split(
+  encode(BLANK_PART),
+);
 
 /**
- * Building MIME is most of a message's cost, and a letter's copies differ only in the address, the id and the stop
- * link. So nodemailer builds it once for a blank recipient, and each copy fills in those places.
+ * Building MIME is most of a message's cost. So nodemailer builds the frame around the two parts once, and the
+ * headers once a letter, for a blank recipient. Each copy fills in its address, its id and its stop link.
  */
-export async function composeLetter(company: Company, letter: Letter, now: Date): Promise<(to: Recipient) => string> {
-  const options = messageOptions(company, letter, BLANK, now);
-  const text = options.text as { content: string };
-  const built = await new MailComposer({ ...options, text: { ...text, content: BLANK_TEXT } }).compile().build();
-  const pieces = built.toString().split(PLACES);
-
-  const fill = (place: string, to: Recipient): string => {
-    if (place === BLANK.address) return to.address;
-    if (place === BLANK.id) return to.id;
-    if (place === BLANK_KEY) return messageKey(to.id);
-    return wrap(encode(text.content.replace(BLANK.id, to.id)));
-  };
-  return (to) => pieces.map((piece, index) => (index % 2 ? fill(piece, to) : piece)).join('');
+export function composeLetter(company: Company, letter: Letter, now: Date): (to: Recipient) => string {
+  const content = contentOf(company, letter, BLANK, now);
+  const headers = new MailComposer(messageOptions(company, letter, BLANK, content)).compile().buildHeaders();
+  const afterText = BEFORE_CALENDAR + wrap(encode(content.calendar)) + END;
+  return ({ id, address }) =>
+    headers
+      .replace(BLANK.id, id)
+      .replace(BLANK_KEY, messageKey(id))
+      .replace(BLANK.address, () => address) +
+    BEFORE_TEXT +
+    wrap(encode(content.text.replace(BLANK.id, id))) +
+    afterText;
 }

@@ -20,7 +20,7 @@ export class Couriers {
   private readonly connections: number;
   private readonly queue: Parcel[] = [];
   private readonly idle: RelayLink[] = [];
-  private readonly composed = new WeakMap<Letter, Promise<((to: Recipient) => string) | void>>();
+  private readonly composed = new WeakMap<Letter, (to: Recipient) => string>();
   private readonly progress = new EventEmitter();
   // One connection goes first, so that a wrong login is tried once and does not lock the relay's account.
   private allowed = 1;
@@ -106,19 +106,20 @@ export class Couriers {
     await sleep(slot - now);
   }
 
-  private async messageFor(parcel: Parcel): Promise<string | undefined> {
+  private messageFor(parcel: Parcel): string | undefined {
     const { letter } = parcel;
-    const composing =
-      this.composed.get(letter) ??
-      composeLetter(this.company, letter, new Date()).catch((err: Error) =>
-        this.log.error({ err }, 'mail not composed'),
-      );
-    this.composed.set(letter, composing);
-    return (await composing)?.(parcel);
+    try {
+      const copyFor = this.composed.get(letter) ?? composeLetter(this.company, letter, new Date());
+      this.composed.set(letter, copyFor);
+      return copyFor(parcel);
+    } catch (err) {
+      this.log.error({ err }, 'mail not composed');
+      return undefined;
+    }
   }
 
   private async carry(parcel: Parcel): Promise<void> {
-    const message = await this.messageFor(parcel);
+    const message = this.messageFor(parcel);
     // It fails alone, and does not stand in front of everyone else's mail.
     if (!message) return this.ledger.record(parcel, { state: 'failed', cause: 'message_refused' });
     const link = await this.link();

@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { expect, test } from 'vitest';
 import { aService, edited, someSettings } from '../../../../testing/records';
-import { companyOf, composeLetter, messageOptions } from '../../src/mail/compose';
+import { companyOf, composeLetter, contentOf, messageOptions } from '../../src/mail/compose';
 import { DAY, DUE, mailRig, overviewOf, statesOf, stopLinkIn } from './support';
 
 const rig = mailRig();
@@ -69,7 +69,7 @@ test('typed text stays text, and old kanji forms are unchanged', async () => {
 test.each(['en', 'ja'] as const)(
   'a filled-in copy equals a message that nodemailer builds whole (%s)',
   async (language) => {
-    const company = companyOf('"Sakura, Inc." <mail@sakura.example>', `https://${'long-'.repeat(12)}host.example/`);
+    const company = companyOf('"Sakura, Inc." <mail@sakura.example>', `https://${'long-'.repeat(12)}host.example`);
     const service = aService(randomUUID(), { title: '長'.repeat(100), venue: '所'.repeat(200) });
     const facts = {
       kind: 'moved',
@@ -80,16 +80,14 @@ test.each(['en', 'ja'] as const)(
       replyable: true,
     } as const;
     const letter = { facts, ownerAddress: 'owner@example.com', revision: 2 };
-    const copyFor = await composeLetter(company, letter, DUE);
-    const settled = (raw: unknown) =>
-      `${raw}`
-        .replace(/^Date: .*/m, '')
-        .replace(/_NmP-\w+/g, '')
-        .replace(/\r\n /g, ' ');
+    const copyFor = composeLetter(company, letter, DUE);
+    const settled = (raw: unknown) => `${raw}`.replace(/^Date: .*/m, '').replace(/\r\n /g, ' ');
 
     for (const address of ['a@b.jp', `${"$&'+".repeat(16)}@${'d'.repeat(63)}.example`]) {
       const to = { id: randomUUID(), address };
-      const whole = await new MailComposer(messageOptions(company, letter, to, DUE)).compile().build();
+      const whole = await new MailComposer(messageOptions(company, letter, to, contentOf(company, letter, to, DUE)))
+        .compile()
+        .build();
       expect(settled(copyFor(to))).toBe(settled(whole));
       expect((await simpleParser(copyFor(to))).to).toMatchObject({ value: [{ address }] });
     }
