@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions, type SMTPServerSession } from 'smtp-server';
 
-export type ReceivedMail = ParsedMail & { recipient: string; raw: string; secure: boolean };
+type ReceivedMail = ParsedMail & { recipient: string; raw: string; secure: boolean };
 
 /** An SMTP reply code, a cut link, or silence. After the body, `cut` and `hang` still keep the message. */
 export type Fault = number | 'cut' | 'hang';
@@ -59,6 +59,7 @@ export async function startSmtpSink({ port = 0, login, startTls, ...rest }: Smtp
     disabledCommands: startTls ? [] : ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    greetingDelay: 0,
     onAuth: ({ username, password }, _session, reply) =>
       !login || (username === login.user && password === login.pass)
         ? reply(null, { user: username })

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, japanClock } from '@memorial/core';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { dumpDatabase } from '../../../testing/postgres';
 import { aPerson } from '../../../testing/records';
 import { startTestServer, type TestServer } from '../../../testing/server';
 import { forgetQrPeopleJob, redeem as redeemFor } from '../src/company/redeem';
+import { clearOfMidnight, inDays } from './support/clock';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
+beforeEach(clearOfMidnight);
 
-const inDays = (days: number) => addDays(japanClock(new Date()).date, days);
 const redeem = (body: object, call = server.call) => call('POST', '/qr/redeem', body);
 const statusOf = async (body: object) => (await redeem(body)).status;
 

@@ -1,7 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, utimesSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { joinClub, signIn } from '../../../testing/api';
 import { aPicture, photoForm } from '../../../testing/photos';
 import { queryOnce } from '../../../testing/postgres';
@@ -9,9 +9,16 @@ import { aPerson, aService } from '../../../testing/records';
 import { startTestServer } from '../../../testing/server';
 import { spawnServer } from '../../../testing/server-process';
 import { startSmtpSink } from '../../../testing/smtp';
+import { startEmbedded } from '../src/db/embedded';
 
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'memorial-data-'));
 afterAll(() => rmSync(DATA_DIR, { recursive: true }));
+
+/** A process waits twelve seconds for the lock. The holder's own clock runs on, so its lock stays fresh. */
+function openWithoutWaiting() {
+  vi.useFakeTimers({ toFake: ['setTimeout'] }).setTimerTickMode('nextTimerAsync');
+  return startEmbedded(DATA_DIR).finally(() => vi.useRealTimers());
+}
 
 test(
   'the embedded database serves one process at a time, and keeps its data when that is killed',
@@ -26,8 +33,11 @@ test(
     const people = [aPerson(), aPerson(), aPerson()];
     await Promise.all(people.map((person) => member.push({ deceased: [person], services: [aService(person.id)] })));
     await inbox.waitFor(member.email);
-    await expect(startTestServer({ DATA_DIR })).rejects.toThrow('Another process is using the embedded database');
+    await expect(openWithoutWaiting()).rejects.toThrow('Another process is using the embedded database');
     await first.stop('SIGKILL');
+    // Stands in for nine of the ten seconds after which the lock that it left counts as stale.
+    const earlier = new Date(Date.now() - 9000);
+    utimesSync(join(DATA_DIR, 'database.lock'), earlier, earlier);
 
     const second = await startTestServer({ DATA_DIR });
     onTestFinished(second.close);

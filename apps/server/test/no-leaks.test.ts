@@ -15,6 +15,7 @@ import { aPicture, photoForm } from '../../../testing/photos';
 import { dumpDatabase } from '../../../testing/postgres';
 import { aReport } from '../../../testing/reports';
 import { startSmtpSink } from '../../../testing/smtp';
+import { hurryMailRuns } from './support/clock';
 import { operationsOf } from './support/route-table';
 import { serverForFile } from './support/shared-server';
 
@@ -42,6 +43,8 @@ const logged = (fields: object) =>
     .toContainEqual(expect.objectContaining(fields));
 
 test('no failure of the relay, the database or a request leaves a mark in a log, a job or a staff view', async () => {
+  hurryMailRuns(server.sql);
+  await server.context.boss.send('send-mail', {});
   const { member, records } = await markedAccount(server, ['ok', '451', '550', 'cut']);
   const states = async () => (await server.sql('select state from staff.mail order by 1')).map(({ state }) => state);
   await expect.poll(states, PATIENCE).toEqual(['failed', 'retrying', 'sent', 'unconfirmed']);

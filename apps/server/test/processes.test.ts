@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, japanClock } from '@memorial/core';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { callerOf, joinClub, signIn } from '../../../testing/api';
@@ -8,6 +7,7 @@ import { queryOnce, startPostgres } from '../../../testing/postgres';
 import { anAddress, aPerson, aService } from '../../../testing/records';
 import { spawnServer } from '../../../testing/server-process';
 import { startSmtpSink } from '../../../testing/smtp';
+import { hurryMailRuns, inDays } from './support/clock';
 
 // Two API processes and two workers in production mode, started together on an empty database.
 const [cluster, inbox] = await Promise.all([startPostgres(), startSmtpSink()]);
@@ -55,8 +55,9 @@ test('check 6: each relative gets one service e-mail, and emailSentAt is set', a
   const member = await joinClub(first.url);
   const person = aPerson();
   const notifyEmails = Array.from({ length: 10 }, () => anAddress(person.id));
-  const service = aService(person.id, { date: addDays(japanClock(new Date()).date, 7), leadDays: 7 });
+  const service = aService(person.id, { date: inDays(7), leadDays: 7 });
   await member.push({ deceased: [person], services: [service], notifyEmails });
+  hurryMailRuns(sql);
   // The reminder time comes.
   await sql('update mail_deliveries set at = now()');
 

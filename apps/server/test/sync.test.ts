@@ -13,6 +13,7 @@ import {
 } from '../../../testing/records';
 import { ROW_CEILINGS } from '../src/sync/accept';
 import { setEmailSentAt } from '../src/sync/store';
+import { clearOfMidnight } from './support/clock';
 import { refusal, serverForFile } from './support/shared-server';
 
 const server = await serverForFile();
@@ -205,6 +206,7 @@ describe('the server’s own fields', () => {
 describe('refusals', () => {
   test('a bad record is named and blocks no other', async () => {
     const member = await server.join();
+    await clearOfMidnight();
     const today = japanClock(new Date()).date;
     const good = aPerson({ deathDate: addDays(today, 1) });
     const future = aPerson({ deathDate: addDays(today, 3) });

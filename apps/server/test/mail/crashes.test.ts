@@ -6,6 +6,7 @@ import { startMailRun } from '../../../../testing/mail-process';
 import { dumpDatabase, startPostgres } from '../../../../testing/postgres';
 import { startTestServer } from '../../../../testing/server';
 import { runMail } from '../../src/mail/run';
+import { hurryMailRuns } from '../support/clock';
 import { aFamily, DUE, mailRig, sentAtOf, statesOf } from './support';
 
 const rig = mailRig();
@@ -116,6 +117,8 @@ test('mail:run works on the embedded database, beside its server and without it'
   const embedded = { DATA_DIR, SMTP_URL: rig.sink.url };
   const sentThree = { code: 0, output: expect.stringMatching(/^3 sent/) };
   const server = await startTestServer({ ...embedded, ROLE: 'all' });
+  hurryMailRuns(server.sql);
+  await server.context.boss.send('send-mail', {});
   const first = await aFamily(server, 3);
   expect(await startMailRun(embedded, ...AT).ended).toEqual(sentThree);
   expect(await sentAtOf(first.member)).toBe(DUE.toISOString());

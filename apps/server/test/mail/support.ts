@@ -1,12 +1,13 @@
-import { addDays, japanClock, japanInstant, type MailOverview, type MemorialService } from '@memorial/core';
+import { addDays, japanInstant, type MailOverview, type MemorialService } from '@memorial/core';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import type { TestMember } from '../../../../testing/api';
 import { anAddress, aPerson, aService } from '../../../../testing/records';
 import { startTestServer, type TestServer } from '../../../../testing/server';
 import { startSmtpSink, type SmtpSink } from '../../../../testing/smtp';
 import { runMail } from '../../src/mail/run';
+import { inDays } from '../support/clock';
 
-export const inDays = (days: number) => addDays(japanClock(new Date()).date, days);
+export { inDays };
 export const later = (moment: Date, minutes: number) => new Date(moment.getTime() + minutes * 60_000);
 
 /** A service on DAY with the usual lead and reminder time is mailed at DUE. */

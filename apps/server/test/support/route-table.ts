@@ -24,14 +24,19 @@ export async function operationsOf(server: TestServer): Promise<Operation[]> {
   );
 }
 
+const ALL_ROWS = `
+  select string_agg(format('select %L || t::text as row from %I t', tablename, tablename), ' union all ') as query
+  from pg_tables where schemaname = 'public' and tablename <> 'throttles'`;
+const queries = new WeakMap<TestServer, unknown>();
+
 /** Every row of the product's tables as text, or only those that mention `accountId`. Throttle counts are left out. */
 export async function rowsOf(server: TestServer, accountId = ''): Promise<string[]> {
-  const tables = await server.sql(
-    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'throttles'`,
-  );
-  const all = tables
-    .map(({ tablename }) => `select '${tablename}' || t::text as row from "${tablename}" t`)
-    .join(' union all ');
-  const rows = await server.sql(`select row from (${all}) rows where strpos(row, $1) > 0 order by 1`, [accountId]);
-  return rows.map(({ row }) => row as string);
+  if (!queries.has(server)) queries.set(server, (await server.sql(ALL_ROWS))[0].query);
+  const { rows } = await server.context.pool.query({
+    // Named, so that it is planned once.
+    name: 'all-rows',
+    text: `select row from (${queries.get(server)}) rows where strpos(row, $1) > 0 order by 1`,
+    values: [accountId],
+  });
+  return rows.map(({ row }) => row);
 }
