@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 const SCRIPT = fileURLToPath(new URL('../apps/server/src/mail/run-once.ts', import.meta.url));
 
-export interface MailProcess {
+interface MailProcess {
   child: ChildProcess;
   ended: Promise<{ code: number | null; output: string }>;
 }

@@ -42,7 +42,7 @@ export function markedRecords(sourceCode: string, addresses: string[]) {
   };
 }
 
-export interface MarkedAccount {
+interface MarkedAccount {
   member: TestMember;
   records: ReturnType<typeof markedRecords>;
 }

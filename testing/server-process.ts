@@ -5,7 +5,7 @@ import { freePort } from './postgres';
 
 const MAIN = fileURLToPath(new URL('../apps/server/src/main.ts', import.meta.url));
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   pid: number;
   /** What it has printed lately. */

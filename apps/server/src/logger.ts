@@ -5,7 +5,7 @@ const TEXT_FIELDS = new Set(['method', 'route', 'code', 'job', 'role', 'signal']
 const FRAME = /^\s+at .*:\d+:\d+\)?$/;
 const DEEPEST_CAUSE = 3;
 
-export interface ErrorSummary {
+interface ErrorSummary {
   type: string;
   code?: string;
   constraint?: string;

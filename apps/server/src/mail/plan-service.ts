@@ -8,7 +8,7 @@ export type PlannedRow = Pick<
 >;
 type Timing = Pick<PlannedRow, 'state' | 'cause' | 'at' | 'moment'>;
 
-export interface PlanInput extends Standing {
+interface PlanInput extends Standing {
   rows: LedgerRow[];
   /** The service, its person or their addresses changed in this upload. */
   edited: boolean;

@@ -5,7 +5,7 @@ import { runs } from './tables';
 const HEARTBEAT_MS = 2000;
 const SILENT_SECONDS = 10;
 
-export interface RunRecord {
+interface RunRecord {
   id: string;
   finish(result: { sent: number; relayFault?: string }): Promise<void>;
 }

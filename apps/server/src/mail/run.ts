@@ -10,7 +10,7 @@ import { openRun, recoverClaims } from './run-record';
 import { smtpOptions } from './smtp-options';
 import { eraseSpentNotices, markMissed, markRelayUnavailable, releaseOverflow, reportSent } from './upkeep';
 
-export interface RunOptions {
+interface RunOptions {
   /** Run as of this moment, and not by the clock. */
   at?: Date;
   /** Asked between batches. Once it is true, the run finishes the messages in flight and ends. */

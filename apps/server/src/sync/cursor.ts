@@ -9,7 +9,7 @@ export interface Head {
 }
 
 /** The newest write that a phone knows of, and how far it has read. */
-export interface Cursor extends Head {
+interface Cursor extends Head {
   read: number;
 }
 

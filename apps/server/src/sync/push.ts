@@ -10,8 +10,8 @@ import { formatCursor, readHead, readPosition } from './cursor';
 import { readBatch } from './read-batch';
 import { writeRecords } from './store';
 
-/** What other features keep in step with the records. It runs in the upload's transaction, after the write. */
-async function followChanges(tx: Database, accountId: string, changes: RecordChange[]): Promise<void> {
+/** The account's mail is written in the language of its synced settings. */
+async function followLanguage(tx: Database, accountId: string, changes: RecordChange[]): Promise<void> {
   for (const { record } of changes) {
     if ('language' in record)
       await tx.update(accounts).set({ language: record.language }).where(eq(accounts.id, accountId));
@@ -28,7 +28,7 @@ export async function push(db: Database, accountId: string, body: PushBody, sinc
     const { changes, rejected } = await acceptRecords(tx, accountId, batch.sent, now);
     const head = await writeRecords(tx, accountId, oldHead, changes);
     const altered = changes.filter(({ record, previous }) => record !== previous);
-    if (altered.length > 0) await followChanges(tx, accountId, altered);
+    await followLanguage(tx, accountId, altered);
     await planMail(tx, accountId, { sent: batch.sent, altered, now });
     return {
       rejected: [...batch.rejected, ...rejected],

@@ -3,14 +3,14 @@ import { LANGUAGES } from '../language';
 import { boundedText, calendarDateSchema, emailAddress, idSchema, LIMITS, requiredText } from '../records';
 import { consentGiven, currentPassword, nameReading, newPassword, phoneNumber, resetCode } from './member-fields';
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: z.string(),
   email: z.string(),
   emailConfirmed: z.boolean(),
   createdAt: z.string(),
 });
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   accountId: z.string(),
   memberNo: z.string(),
   fullName: z.string(),
@@ -71,7 +71,7 @@ export const changePasswordBodySchema = z.object({ currentPassword: currentPassw
 /** `DELETE /account`: 204. (`POST /account/confirmation`, which mails the link again, has no body.) */
 export const deleteAccountBodySchema = z.object({ password: currentPassword() });
 
-export const signedInPhoneSchema = z.object({
+const signedInPhoneSchema = z.object({
   id: z.string(),
   name: z.string().nullable(),
   signedInAt: z.string(),

@@ -54,7 +54,7 @@ export const SCREEN_NAMES = [
   'Other',
 ] as const;
 
-export const APP_EVENTS = ['launch', 'foreground', 'background', 'online', 'offline'] as const;
+const APP_EVENTS = ['launch', 'foreground', 'background', 'online', 'offline'] as const;
 
 export const REPORT_LIMITS = { frames: 20, trail: 15, bytes: 4096, keptDays: 90 } as const;
 

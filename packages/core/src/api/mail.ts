@@ -17,7 +17,7 @@ export const MAIL_PATHS = {
 export const MAIL_KINDS = ['invitation', 'moved', 'cancelled'] as const;
 export type MailKind = (typeof MAIL_KINDS)[number];
 
-export const DELIVERY_STATES = [
+const DELIVERY_STATES = [
   'waiting', // goes at `at`; `cause` says what holds it, if anything
   'retrying', // the next try is at `at`
   'sent', // accepted by the relay at `at`
@@ -29,7 +29,7 @@ export const DELIVERY_STATES = [
 ] as const;
 export type DeliveryState = (typeof DELIVERY_STATES)[number];
 
-export const DELIVERY_CAUSES = [
+const DELIVERY_CAUSES = [
   // waiting
   'late_edit',
   'daily_limit',
@@ -46,7 +46,7 @@ export const DELIVERY_CAUSES = [
 export type DeliveryCause = (typeof DELIVERY_CAUSES)[number];
 
 /** One message to one address. A service has one invitation an address, and one more row for each notice. */
-export const deliverySchema = z.object({
+const deliverySchema = z.object({
   id: idSchema,
   serviceId: idSchema,
   deceasedId: idSchema,

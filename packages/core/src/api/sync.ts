@@ -22,7 +22,7 @@ export const pullAnswerSchema = z.object({
 
 export const pushBodySchema = z.object({ records: unreadBatchSchema });
 
-export const rejectionSchema = z.object({
+const rejectionSchema = z.object({
   kind: recordKindSchema,
   /** Empty when the record had no readable id. */
   id: z.string(),

@@ -16,7 +16,7 @@ export interface MailFacts {
   replyable: boolean;
 }
 
-export interface ServiceMessage {
+interface ServiceMessage {
   subject: string;
   text: string;
 }

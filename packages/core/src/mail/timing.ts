@@ -15,7 +15,7 @@ export const mailMoment = (service: Pick<MemorialService, 'date' | 'leadDays'>, 
 export const mailDeadline = ({ date, time }: Pick<MemorialService, 'date' | 'time'>): Date =>
   japanInstant(time ? { date, time } : { date: addDays(date, 1), time: '00:00' });
 
-export interface MailDue {
+interface MailDue {
   at: Date;
   /** The usual moment had passed, so the e-mail follows the edit. */
   late: boolean;

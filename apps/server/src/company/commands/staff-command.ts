@@ -3,7 +3,7 @@ import { readConfig, StartupError, type Config } from '../../config';
 import { openContext } from '../../context';
 import { runningEmbeddedUrl } from '../../db/embedded';
 
-export interface StaffDatabase {
+interface StaffDatabase {
   url: string;
   config: Config;
   /** Takes no parameters: the embedded database shares one session, where they could mix with the server's. */
