@@ -8,7 +8,7 @@ import { tw } from '@/constants/theme';
 import { countUnread, useCoupons } from '@/hooks/useCompanyLists';
 import { ClubScreen } from './club/ClubScreen';
 import { CouponsScreen } from './coupons/CouponsScreen';
-import { HomeScreen } from './home/HomeScreen';
+import { PeopleScreen } from './home/PeopleScreen';
 import type { TabParams } from './routes';
 
 // These bring the animation, layout and camera libraries, which Home should not wait for.
@@ -35,7 +35,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={(props) => <FloatingTabs {...props} />}
     >
-      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Home" component={PeopleScreen} />
       <Tabs.Screen name="FamilyTree" component={FamilyTreeScreen} />
       <Tabs.Screen name="Coupons" component={CouponsScreen} options={{ tabBarBadge: unreadCoupons }} />
       <Tabs.Screen name="Magnifier" component={MagnifierScreen} />

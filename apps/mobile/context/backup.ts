@@ -4,7 +4,7 @@ import { RECORDS_OWNER } from '@/data/account/account';
 import { BACKUP_LIMITS, BackupRefused, type Backup, type Sha256 } from '@/data/backup/format';
 import type { RestorePreview } from '@/data/backup/restore';
 import { photoIdsInUse } from '@/data/photos/sweep';
-import { pickFile } from '@/device/file-picker';
+import { readChosenFile } from '@/device/file-picker';
 import { photoFiles } from '@/device/photo-files';
 import { shareFile } from '@/device/share-file';
 import { describeRestore } from './backup-wording';
@@ -43,7 +43,7 @@ export async function saveCopy(): Promise<void> {
 
 async function chooseBackup(): Promise<Backup | undefined> {
   try {
-    const picked = await pickFile(BACKUP_LIMITS.fileBytes);
+    const picked = await readChosenFile(BACKUP_LIMITS.fileBytes);
     if (picked === 'tooLarge') throw new BackupRefused(picked);
     return picked && (await (await import('@/data/backup')).readBackup(picked, sha256));
   } catch (error) {

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-export async function pickFile(mostBytes: number): Promise<Uint8Array | 'tooLarge' | undefined> {
+export async function readChosenFile(mostBytes: number): Promise<Uint8Array | 'tooLarge' | undefined> {
   const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!picked?.file) return undefined;
   URL.revokeObjectURL(picked.uri);

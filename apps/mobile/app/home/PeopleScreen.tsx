@@ -19,7 +19,7 @@ import { useToday } from '@/hooks/useToday';
 
 const SEARCH_FROM_PEOPLE = 10;
 
-export function HomeScreen(): ReactElement {
+export function PeopleScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const padding = useContentPadding();
