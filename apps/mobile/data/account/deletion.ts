@@ -1,7 +1,10 @@
 import type { AxiosInstance } from 'axios';
+import { mayHaveArrived } from '@memorial/core';
 import { failureCode } from '../api/client';
+import { MAIL_CACHE } from '../mail/overview';
 import { localValue } from '../store/local-values';
 import type { RecordStore } from '../store/record-store';
+import { liveRecords } from '../store/visible-records';
 import type { SyncEngine } from '../sync/engine';
 import { SIGN_IN_LAPSED, type SessionKeeper } from './session';
 
@@ -23,6 +26,23 @@ interface DeletionParts {
   disownRecords(): Promise<void>;
 }
 
+/** The ledger goes with the account, and a service with one address still waiting has no `emailSentAt` yet. */
+function markMailedServices(store: RecordStore): Promise<void> {
+  const arrived = store.readLocal(MAIL_CACHE)?.deliveries.filter(mayHaveArrived) ?? [];
+  return store.transact((entries) =>
+    liveRecords(entries, 'services').flatMap((service) => {
+      const emailSentAt = arrived.find(({ serviceId }) => serviceId === service.id)?.at;
+      if (!emailSentAt || service.emailSentAt) return [];
+      return {
+        ...entries.services.get(service.id),
+        kind: 'services',
+        record: { ...service, emailSentAt },
+        pending: true,
+      };
+    }),
+  );
+}
+
 export function createDeletion({ store, api, session, sync, disownRecords }: DeletionParts): Deletion {
   let asking = false;
 
@@ -34,6 +54,7 @@ export function createDeletion({ store, api, session, sync, disownRecords }: Del
 
   const afterDeletion = (): Promise<void> =>
     sync.betweenSyncs(async () => {
+      await markMailedServices(store);
       await session.end();
       await disownRecords();
       await store.writeLocal(SIGN_IN_LAPSED, false);
