@@ -29,7 +29,7 @@ it('begins with a registered person, checks the dates, and adds a spouse', async
   const deceasedId = await stored('deceased', { name: 'Taro', deathDate: '2024-01-31' });
   await openTree();
   await tap('Add the first member');
-  await tap(/Memorial record/);
+  await tap(/Link to a memorial record/);
   await tap(/^Taro\s+31 Jan 2024/);
   await type('Birthday', 'R6.2.1');
   await tap('Save');

@@ -5,6 +5,7 @@ import { daysBetween, localClock } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
 import { Notice } from '@/components/item/Notice';
 import { Panel } from '@/components/layout/Panel';
+import { tw } from '@/constants/theme';
 import { store } from '@/context/records';
 import { SIGN_IN_LAPSED } from '@/data/account/session';
 import { useAction } from '@/hooks/useAction';
@@ -13,6 +14,7 @@ import { useLocalValue } from '@/hooks/useLocalValue';
 import { useProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
 import { BackupState } from './BackupState';
+import { RestoreProgress } from './RestoreProgress';
 
 const DAYS_BEFORE_CONCERN = 2;
 
@@ -24,13 +26,14 @@ export function LapsedNotice(): ReactElement | null {
   return (
     <Notice trouble title={t('account.lapsed.title')} message={t('account.lapsed.message')}>
       <PillButton label={t('account.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
-      <PillButton look="link" label={t('account.lapsed.later')} onPress={dismiss} />
+      <PillButton look="link" label={t('account.lapsed.later')} onPress={dismiss} style={tw`-my-2`} />
     </Notice>
   );
 }
 
 /** For Home: nothing, unless a restore is under way or the backup needs the user. A short offline spell does not. */
 export function BackupNotice(): ReactElement | null {
+  const { t } = useTranslation();
   const today = useToday();
   const { progress, failure, refused, refusedPhotos, waiting, lastBackup } = useBackup();
   if (!useProfile()) return <LapsedNotice />;
@@ -38,10 +41,16 @@ export function BackupNotice(): ReactElement | null {
   const overdue =
     !lastBackup || (waiting > 0 && daysBetween(localClock(lastBackup).date, today) >= DAYS_BEFORE_CONCERN);
   const stuck = failure === 'token' || failure === 'phone' || (failure && overdue);
-  if (!progress && !stuck && !refused.length && !refusedPhotos) return null;
+  if (progress)
+    return (
+      <Panel>
+        <RestoreProgress />
+      </Panel>
+    );
+  if (!stuck && !refused.length && !refusedPhotos) return null;
   return (
-    <Panel>
+    <Notice trouble title={t('sync.trouble')}>
       <BackupState />
-    </Panel>
+    </Notice>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { PillButton } from '@/components/button/PillButton';
 import { Notice } from '@/components/item/Notice';
+import { tw } from '@/constants/theme';
 import { store } from '@/context/records';
 import { SET_ASIDE_TOLD_OF } from '@/data/store/local-values';
 import { useAction } from '@/hooks/useAction';
@@ -17,7 +18,7 @@ export function SetAsideNotice(): ReactElement | null {
   if (count <= toldOf) return null;
   return (
     <Notice title={t('home.setAside.title')} message={t('home.setAside.message')}>
-      <PillButton look="outline" label={t('common.close')} onPress={close} />
+      <PillButton look="link" label={t('common.close')} onPress={close} style={tw`-my-2`} />
     </Notice>
   );
 }

@@ -11,10 +11,17 @@ interface Props {
   size?: number;
 }
 
+/** A name in Japanese script begins with the family name, which would give a whole family the same letter. */
+function initialOf(name: string): string | undefined {
+  const parts = name.trim().split(/\s+/);
+  const [initial] = (/[a-z]/i.test(name) ? parts[0] : parts.at(-1)) ?? '';
+  return initial;
+}
+
 /** A person's photo, or their initial. Screen readers skip it, since the name always stands beside it. */
 export function Portrait({ name = '', photoUrl, size = 64 }: Props): ReactElement {
   const uri = usePhotoUri(photoUrl);
-  const [initial] = name.trim();
+  const initial = initialOf(name);
   const box = { width: size, height: size };
   return (
     <View aria-hidden style={[tw`items-center justify-center overflow-hidden rounded-full bg-raised`, box]}>

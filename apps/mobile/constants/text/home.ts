@@ -15,8 +15,7 @@ export const home = defineText(
     noMatch: 'No one has that name. Try part of the name, or its reading.',
     setAside: {
       title: 'Some saved details could not be read',
-      message:
-        'They have been kept safe and nothing was erased. Please check that everyone is here. If you have joined the club, what was backed up comes back when the phone is online.',
+      message: 'Nothing was erased. Please check that everyone is here. What was backed up comes back by itself.',
     },
   },
   {
@@ -33,8 +32,7 @@ export const home = defineText(
     noMatch: '該当する方が見つかりません。お名前の一部や、ふりがなでお試しください。',
     setAside: {
       title: '読み取れない記録がありました',
-      message:
-        'その記録は消さずに保管しています。登録した方がそろっているかお確かめください。会員の方は、通信できるときにバックアップから戻ります。',
+      message: '登録した方がそろっているかお確かめください。バックアップ済みの記録は自動で戻ります。',
     },
   },
 );

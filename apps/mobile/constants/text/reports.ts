@@ -36,7 +36,7 @@ export const reports = defineText(
     sent: '送信済み',
     waiting: '送信待ち',
     crashed: {
-      title: '画面を表示できませんでした',
+      title: '表示できませんでした',
       message: '保存した記録は無事です。ホーム画面から続けてお使いいただけます。',
       again: '問題が続いています。記録は無事で、控えも保存できます。アプリを更新すると直ることがあります。',
       goOn: 'ホームに戻る',

@@ -3,6 +3,7 @@ import { defineText } from './define-text';
 export const sync = defineText(
   {
     title: 'Backup',
+    trouble: 'The backup is not complete',
     doneAt: 'Backed up at {{moment}}',
     lastAt: 'Last backed up at {{moment}}',
     never: 'Not backed up yet',
@@ -30,6 +31,7 @@ export const sync = defineText(
   },
   {
     title: 'バックアップ',
+    trouble: 'バックアップが未完了です',
     doneAt: '{{moment}} にバックアップ済み',
     lastAt: '前回のバックアップ：{{moment}}',
     never: 'まだバックアップしていません',
