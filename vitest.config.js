@@ -7,7 +7,10 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['packages/core/test/**/*.test.ts'], testTimeout: 30_000 } },
-      { test: { name: 'server', include: ['apps/server/test/**/*.test.ts'], ...onPostgres } },
+      {
+        // Each file has a database of its own and mocks no module, so they can share the loaded code.
+        test: { name: 'server', include: ['apps/server/test/**/*.test.ts'], isolate: false, ...onPostgres },
+      },
       { test: { name: 'release', include: ['e2e/release/**/*.test.ts'], testTimeout: 240_000 } },
       {
         // The app's data layer against the real server.
