@@ -1,8 +1,10 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { serviceAttachment, serviceMessage, singleLine, type MailFacts } from '@memorial/core';
 import addressparser from 'nodemailer/lib/addressparser';
 import { encode, wrap } from 'nodemailer/lib/base64';
 import MailComposer, { type MailComposerOptions } from 'nodemailer/lib/mail-composer';
+import { foldLines } from 'nodemailer/lib/mime-funcs';
+import MimeNode, { type MimeNodeHeaderValue } from 'nodemailer/lib/mime-node';
 
 export const STOP_PATH = '/mail/stop';
 
@@ -35,74 +37,100 @@ const stopLink = (company: Company, id: string): string => `${company.publicUrl}
 /** The same on a resend, so that a mailbox that did get the first copy can drop the second. */
 const messageKey = (id: string): string => createHash('sha256').update(id).digest('hex').slice(0, 32);
 
+/** What differs from letter to letter. */
 interface Content {
+  date: Date;
+  replyTo?: { name: string; address: string };
   subject: string;
   text: string;
   calendar: string;
 }
 
-export function contentOf(company: Company, { facts, revision }: Letter, to: Recipient, now: Date): Content {
+export function contentOf(company: Company, letter: Letter, to: Recipient, date: Date): Content {
+  const { facts, ownerAddress, revision } = letter;
   const { subject, text } = serviceMessage(facts, stopLink(company, to.id));
-  return { subject, text: text.replaceAll('\n', '\r\n'), calendar: serviceAttachment(facts, revision, now) };
+  return {
+    date,
+    replyTo: facts.replyable ? { name: singleLine(facts.senderName), address: ownerAddress } : undefined,
+    subject,
+    text: text.replaceAll('\n', '\r\n'),
+    calendar: serviceAttachment(facts, revision, date),
+  };
 }
 
-// Every part is base64, which cannot hold a boundary, so one serves all messages.
-const BOUNDARY = randomBytes(8).toString('hex');
-
-const bodyOptions = ({ text, calendar }: Omit<Content, 'subject'>): MailComposerOptions => ({
-  baseBoundary: BOUNDARY,
-  text: { content: text, contentTransferEncoding: 'base64' },
-  attachments: [
-    {
-      filename: 'memorial-service.ics',
-      contentType: 'text/calendar; charset=utf-8; method=PUBLISH',
-      content: calendar,
-    },
-  ],
-});
-
 /** One whole message, as nodemailer takes it. */
-export function messageOptions(company: Company, letter: Letter, to: Recipient, content: Content): MailComposerOptions {
-  const { facts } = letter;
+export function messageOptions(
+  company: Company,
+  to: Recipient,
+  { text, calendar, ...headers }: Content,
+): MailComposerOptions {
   return {
+    ...headers,
     from: { name: company.name, address: company.address },
-    replyTo: facts.replyable ? { name: singleLine(facts.senderName), address: letter.ownerAddress } : undefined,
     to: to.address,
     messageId: `<${messageKey(to.id)}@${company.address.split('@').pop()}>`,
-    subject: content.subject,
+    text: { content: text, contentTransferEncoding: 'base64' },
     headers: {
       'List-Unsubscribe': { prepared: true, value: `<${stopLink(company, to.id)}>` },
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
       'Auto-Submitted': 'auto-generated',
     },
-    ...bodyOptions(content),
+    attachments: [
+      {
+        filename: 'memorial-service.ics',
+        contentType: 'text/calendar; charset=utf-8; method=PUBLISH',
+        content: calendar,
+      },
+    ],
   };
 }
 
 // Random, so that no typed text can be taken for one of the places to fill.
 const BLANK: Recipient = { id: randomUUID(), address: `${randomUUID()}@blank.invalid` };
-const BLANK_KEY = messageKey(BLANK.id);
-const BLANK_PART = randomUUID();
+const BLANK_CONTENT = {
+  date: new Date(0),
+  replyTo: { name: '', address: `${randomUUID()}@blank.invalid` },
+  subject: randomUUID(),
+  text: randomUUID(),
+  calendar: randomUUID(),
+};
 
-const blankMessage = await new MailComposer(bodyOptions({ text: BLANK_PART, calendar: BLANK_PART })).compile().build();
-const [BEFORE_TEXT, BEFORE_CALENDAR, END] = `${blankMessage.subarray(blankMessage.indexOf('\r\n\r\n'))}`.split(
-  encode(BLANK_PART),
-);
+const header = (name: string, value: MimeNodeHeaderValue): string =>
+  value ? `${foldLines(`${name}: ${MimeNode.encodeHeaderValue(name, value)}`, 76)}\r\n` : '';
+const part = (content: string): string => wrap(encode(content));
+
+const placesOfLetter = ({ date, replyTo, subject, calendar }: Content): string[] => [
+  header('Date', date),
+  header('Reply-To', replyTo),
+  header('Subject', subject),
+  part(calendar),
+];
+
+const placesOfCopy = ({ id, address }: Recipient, { text }: Content): string[] => [
+  address,
+  id,
+  messageKey(id),
+  part(text.replace(BLANK.id, id)),
+];
+
+const BLANKS = [...placesOfLetter(BLANK_CONTENT), ...placesOfCopy(BLANK, BLANK_CONTENT)];
+const ANY_BLANK = new RegExp(`(${BLANKS.map((blank) => blank.replace(/[+.]/g, '\\$&')).join('|')})`);
+
+export type Composer = (letter: Letter, now: Date) => (to: Recipient) => string;
 
 /**
- * Building MIME is most of a message's cost. So nodemailer builds the frame around the two parts once, and the
- * headers once a letter, for a blank recipient. Each copy fills in its address, its id and its stop link.
+ * Building MIME is most of a message's cost, and all messages have one shape. So nodemailer builds a blank one, and
+ * encodes what fills its places: some once a letter, the rest for each copy.
  */
-export function composeLetter(company: Company, letter: Letter, now: Date): (to: Recipient) => string {
-  const content = contentOf(company, letter, BLANK, now);
-  const headers = new MailComposer(messageOptions(company, letter, BLANK, content)).compile().buildHeaders();
-  const afterText = BEFORE_CALENDAR + wrap(encode(content.calendar)) + END;
-  return ({ id, address }) =>
-    headers
-      .replace(BLANK.id, id)
-      .replace(BLANK_KEY, messageKey(id))
-      .replace(BLANK.address, () => address) +
-    BEFORE_TEXT +
-    wrap(encode(content.text.replace(BLANK.id, id))) +
-    afterText;
+export async function composerFor(company: Company): Promise<Composer> {
+  const blank = await new MailComposer(messageOptions(company, BLANK, BLANK_CONTENT)).compile().build();
+  const pieces = `${blank}`.split(ANY_BLANK).map((piece, index) => (index % 2 ? BLANKS.indexOf(piece) : piece));
+  return (letter, now) => {
+    const content = contentOf(company, letter, BLANK, now);
+    const shared = placesOfLetter(content);
+    return (to) => {
+      const filled = [...shared, ...placesOfCopy(to, content)];
+      return pieces.map((piece) => (typeof piece === 'number' ? filled[piece] : piece)).join('');
+    };
+  };
 }

@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Parcel } from './claim';
-import { composeLetter, type Company, type Letter, type Recipient } from './compose';
+import type { Composer, Letter, Recipient } from './compose';
 import type { LedgerWriter } from './ledger-writer';
 import { RelayFault, RelayLink } from './relay-link';
 import type { SmtpOptions } from './smtp-options';
@@ -30,7 +30,8 @@ export class Couriers {
 
   constructor(
     private readonly smtp: SmtpOptions,
-    private readonly company: Company,
+    private readonly sender: string,
+    private readonly compose: Composer,
     private readonly ledger: LedgerWriter,
     private readonly log: Logger,
   ) {
@@ -109,7 +110,7 @@ export class Couriers {
   private messageFor(parcel: Parcel): string | undefined {
     const { letter } = parcel;
     try {
-      const copyFor = this.composed.get(letter) ?? composeLetter(this.company, letter, new Date());
+      const copyFor = this.composed.get(letter) ?? this.compose(letter, new Date());
       this.composed.set(letter, copyFor);
       return copyFor(parcel);
     } catch (err) {
@@ -124,7 +125,7 @@ export class Couriers {
     if (!message) return this.ledger.record(parcel, { state: 'failed', cause: 'message_refused' });
     const link = await this.link();
     if (this.smtp.rateLimit) await this.waitForSlot(this.smtp.rateLimit);
-    const outcome = await link.send(this.company.address, parcel.address, message, () => this.ledger.handOver(parcel));
+    const outcome = await link.send(this.sender, parcel.address, message, () => this.ledger.handOver(parcel));
     this.ledger.record(parcel, outcome);
     this.idle.push(link);
   }

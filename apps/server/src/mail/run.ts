@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { claimDue, isDue } from './claim';
-import { companyOf } from './compose';
+import { companyOf, composerFor } from './compose';
 import { Couriers } from './couriers';
 import { LedgerWriter } from './ledger-writer';
 import { openRun, recoverClaims } from './run-record';
@@ -45,9 +45,11 @@ export async function runMail(
   const { db, config } = context;
   const now = (): Date => at ?? new Date();
   const smtp = smtpOptions(config.smtpUrl, config.production);
+  const company = companyOf(config.mailFrom, config.publicUrl);
+  const compose = await composerFor(company);
   const run = await openRun(db);
   const ledger = new LedgerWriter(context, run.id, now);
-  const couriers = new Couriers(smtp, companyOf(config.mailFrom, config.publicUrl), ledger, context.log);
+  const couriers = new Couriers(smtp, company.address, compose, ledger, context.log);
   let reportedAt = Date.now();
 
   /** False when nothing is left to do. */

@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { expect, test } from 'vitest';
 import { aService, edited, someSettings } from '../../../../testing/records';
-import { companyOf, composeLetter, contentOf, messageOptions } from '../../src/mail/compose';
+import { companyOf, composerFor, contentOf, messageOptions } from '../../src/mail/compose';
 import { DAY, DUE, mailRig, overviewOf, statesOf, stopLinkIn } from './support';
 
 const rig = mailRig();
@@ -74,18 +74,18 @@ test.each(['en', 'ja'] as const)(
     const facts = {
       kind: 'moved',
       language,
-      senderName: "O'Hara $1",
+      senderName: "O'Hara $1 花子",
       person: { name: '𠮷' },
       service,
-      replyable: true,
+      replyable: language === 'ja',
     } as const;
     const letter = { facts, ownerAddress: 'owner@example.com', revision: 2 };
-    const copyFor = composeLetter(company, letter, DUE);
-    const settled = (raw: unknown) => `${raw}`.replace(/^Date: .*/m, '').replace(/\r\n /g, ' ');
+    const copyFor = (await composerFor(company))(letter, DUE);
+    const settled = (raw: unknown) => `${raw}`.replace(/_NmP-\w+/g, '').replace(/\r\n /g, ' ');
 
     for (const address of ['a@b.jp', `${"$&'+".repeat(16)}@${'d'.repeat(63)}.example`]) {
       const to = { id: randomUUID(), address };
-      const whole = await new MailComposer(messageOptions(company, letter, to, contentOf(company, letter, to, DUE)))
+      const whole = await new MailComposer(messageOptions(company, to, contentOf(company, letter, to, DUE)))
         .compile()
         .build();
       expect(settled(copyFor(to))).toBe(settled(whole));

@@ -1,4 +1,4 @@
-import ical, { ICalCalendarMethod, ICalEventStatus, type ICalEventData } from 'ical-generator';
+import ical, { foldLines, ICalCalendarMethod, ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { addDays, japanInstant, type CalendarDate } from './dates';
 
 export interface CalendarEntry {
@@ -47,14 +47,16 @@ function lendingRandomUuid<Result>(build: () => Result): Result {
   }
 }
 
+// The library measures every character of every line, which is nearly all of a file's cost. These need no folding.
+const SHORT_LINE = /^[ -~]{0,74}$/;
+const END = 'END:VCALENDAR';
+const FRAME = { prodId: '//Memorial Reminder//Memorial Reminder//EN', method: ICalCalendarMethod.PUBLISH };
+let opening: string | undefined;
+
 /** The text of an .ics file. For a memorial service, give the service's own id. */
 export function calendarFile(entries: readonly CalendarEntry[], now: Date): string {
-  const calendar = lendingRandomUuid(() =>
-    ical({
-      prodId: '//Memorial Reminder//Memorial Reminder//EN',
-      method: ICalCalendarMethod.PUBLISH,
-      events: entries.map((entry) => eventOf(entry, now)),
-    }),
-  );
-  return `${calendar.toString()}\r\n`;
+  const calendar = lendingRandomUuid(() => ical({ ...FRAME, events: entries.map((entry) => eventOf(entry, now)) }));
+  const lines = calendar.events().join('').split('\r\n');
+  opening ??= ical(FRAME).toString().replace(END, '');
+  return `${opening}${lines.map((line) => (SHORT_LINE.test(line) ? line : foldLines(line))).join('\r\n')}${END}\r\n`;
 }
