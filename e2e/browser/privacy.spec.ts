@@ -33,7 +33,8 @@ function breakableBuiltIns(marked: string) {
   breakable('reminders', Notification, 'permission');
   breakable('photos', URL, 'createObjectURL');
   breakable('checksum', SubtleCrypto.prototype, 'digest');
-  breakable('camera', MediaDevices.prototype, 'getUserMedia');
+  // Asking for the permission passes `true`, and must still succeed.
+  breakable('camera', MediaDevices.prototype, 'getUserMedia', (_devices, { video }) => video !== true);
   breakable('portrait', String.prototype, 'trim', (self) => `${self}`.endsWith(' person'));
 }
 
