@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, type ReactElement } from 'react';
-import { Spinner } from '@/components/item/Spinner';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { AnnouncementScreen } from './announcements/AnnouncementScreen';
 import { AnnouncementsScreen } from './announcements/AnnouncementsScreen';
 import { ChangePasswordScreen } from './club/ChangePasswordScreen';
@@ -13,7 +13,9 @@ import { DeceasedDetailScreen } from './deceased/DeceasedDetailScreen';
 import { DeceasedFormScreen } from './deceased/DeceasedFormScreen';
 import { MailPreviewScreen } from './notify/MailPreviewScreen';
 import { NotifyEmailsScreen } from './notify/NotifyEmailsScreen';
+import { pageLayout } from './page-layout';
 import { QrConfirmScreen } from './qr/QrConfirmScreen';
+import { QrScanScreen } from './qr/QrScanScreen';
 import type { StackParams } from './routes';
 import { ServiceFormScreen } from './services/ServiceFormScreen';
 import { ReminderCheckScreen } from './settings/ReminderCheckScreen';
@@ -24,45 +26,44 @@ import { FaultReportsScreen } from './your-data/FaultReportsScreen';
 import { HeldDataScreen } from './your-data/HeldDataScreen';
 import { YourDataScreen } from './your-data/YourDataScreen';
 
-const QrScanScreen = lazy(async () => ({ default: (await import('./camera-screens')).QrScanScreen }));
-
 const Stack = createNativeStackNavigator<StackParams>();
 
+// In a browser, this presentation leaves it to `pageLayout` to hide the screens behind.
+const OPTIONS = { headerShown: false, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' } as const;
+
+/** `getComponent` keeps a screen's code from running until it is opened. */
 export function StackNavigator(): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Suspense fallback={<Spinner />}>{children}</Suspense>}
-    >
+    <Stack.Navigator screenOptions={OPTIONS} screenLayout={pageLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
-      <Stack.Screen name="DeceasedDetail" component={DeceasedDetailScreen} />
-      <Stack.Screen name="DeceasedForm" component={DeceasedFormScreen} />
-      <Stack.Screen name="ServiceForm" component={ServiceFormScreen} />
+      <Stack.Screen name="DeceasedDetail" getComponent={() => DeceasedDetailScreen} />
+      <Stack.Screen name="DeceasedForm" getComponent={() => DeceasedFormScreen} />
+      <Stack.Screen name="ServiceForm" getComponent={() => ServiceFormScreen} />
 
-      <Stack.Screen name="NotifyEmails" component={NotifyEmailsScreen} />
-      <Stack.Screen name="MailPreview" component={MailPreviewScreen} />
+      <Stack.Screen name="NotifyEmails" getComponent={() => NotifyEmailsScreen} />
+      <Stack.Screen name="MailPreview" getComponent={() => MailPreviewScreen} />
 
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="MemberDetails" component={MemberDetailsScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Stack.Screen name="MemberDetails" getComponent={() => MemberDetailsScreen} />
+      <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
 
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="ReminderCheck" component={ReminderCheckScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="ReminderCheck" getComponent={() => ReminderCheckScreen} />
 
-      <Stack.Screen name="YourData" component={YourDataScreen} />
-      <Stack.Screen name="HeldData" component={HeldDataScreen} />
-      <Stack.Screen name="FaultReports" component={FaultReportsScreen} />
+      <Stack.Screen name="YourData" getComponent={() => YourDataScreen} />
+      <Stack.Screen name="HeldData" getComponent={() => HeldDataScreen} />
+      <Stack.Screen name="FaultReports" getComponent={() => FaultReportsScreen} />
 
-      <Stack.Screen name="QrScan" component={QrScanScreen} />
-      <Stack.Screen name="QrConfirm" component={QrConfirmScreen} />
-      <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
-      <Stack.Screen name="Announcement" component={AnnouncementScreen} />
-      <Stack.Screen name="Coupon" component={CouponScreen} />
+      <Stack.Screen name="QrScan" getComponent={() => QrScanScreen} />
+      <Stack.Screen name="QrConfirm" getComponent={() => QrConfirmScreen} />
+      <Stack.Screen name="Announcements" getComponent={() => AnnouncementsScreen} />
+      <Stack.Screen name="Announcement" getComponent={() => AnnouncementScreen} />
+      <Stack.Screen name="Coupon" getComponent={() => CouponScreen} />
 
-      <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+      <Stack.Screen name="MemberForm" getComponent={() => MemberFormScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
-import { create } from 'twrnc';
+import { StyleSheet } from 'react-native';
+import { create, type Style } from 'twrnc';
 
 export const colors = {
   ground: '#000000',
@@ -23,12 +24,21 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
-export const tw = create({ theme: { extend: { colors } } });
+const tailwind = create({ theme: { extend: { colors } } });
+const registered = new Map<string, Style>();
 
-export const glow = {
+/** Tailwind classes as a registered style, which the browser build compiles once and not at every render. */
+export function tw(parts: TemplateStringsArray, ...values: string[]): Style {
+  const classes = String.raw(parts, ...values);
+  const style = registered.get(classes) ?? StyleSheet.create({ style: tailwind.style(classes) }).style;
+  registered.set(classes, style);
+  return style;
+}
+
+export const glow = StyleSheet.create({
   soft: { boxShadow: `inset 0 0 14px ${colors.accent}40` },
   strong: { boxShadow: `inset 0 0 14px ${colors.accent}` },
-} as const;
+});
 
 export const LARGE_TEXT_SCALE = 1.3;
 

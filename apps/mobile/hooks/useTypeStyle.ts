@@ -1,13 +1,36 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { useStore } from 'zustand';
+import type { Language } from '@memorial/core';
 import { faces } from '@/constants/fonts';
 import { LARGE_TEXT_SCALE, typeStyles, type TypeStyle } from '@/constants/theme';
+import { currentSettings, store } from '@/context/records';
 import { LARGE_TEXT } from '@/data/store/settings';
-import { useLocalValue } from './useLocalValue';
-import { useLanguage } from './useSettings';
 
-export const useTextScale = (): number => (useLocalValue(LARGE_TEXT) ? LARGE_TEXT_SCALE : 1);
+type TypeSheet = Record<TypeStyle, TextStyle>;
 
-export function useTypeStyle(name: TypeStyle): TextStyle & { fontSize: number } {
-  const { font, size } = typeStyles[name];
-  return { ...faces[useLanguage()][font], fontSize: size * useTextScale() };
+const sheets = new Map<string, TypeSheet>();
+
+const textScale = (): number => (store.readLocal(LARGE_TEXT) ? LARGE_TEXT_SCALE : 1);
+
+function sheetFor(language: Language, scale: number): TypeSheet {
+  const styles = Object.entries(typeStyles).map(([name, { font, size }]) => {
+    const fontSize = size * scale;
+    // On iOS a line height pushes an input's text off centre.
+    return [
+      name,
+      { ...faces[language][font], fontSize, ...(name !== 'input' && { lineHeight: Math.round(fontSize * 1.4) }) },
+    ];
+  });
+  return StyleSheet.create(Object.fromEntries(styles) as TypeSheet);
 }
+
+function currentSheet(): TypeSheet {
+  const [{ language }, scale] = [currentSettings(), textScale()];
+  const sheet = sheets.get(language + scale) ?? sheetFor(language, scale);
+  sheets.set(language + scale, sheet);
+  return sheet;
+}
+
+export const useTextScale = (): number => useStore(store.state, textScale);
+
+export const useTypeStyle = (name: TypeStyle): TextStyle => useStore(store.state, currentSheet)[name];

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { byNextEvent, matchesSearch } from '@memorial/core';
@@ -24,8 +24,9 @@ export function PeopleScreen(): ReactElement {
   const navigation = useNavigation();
   const padding = useContentPadding();
   const today = useToday();
-  const people = useRecords('deceased');
-  const services = useRecords('services');
+  // Home lies under the screen that saves, and must not hold up its answer.
+  const people = useDeferredValue(useRecords('deceased'));
+  const services = useDeferredValue(useRecords('services'));
   const [search, setSearch] = useState('');
   const cards = useMemo(() => byNextEvent(people, services, today), [people, services, today]);
   const found = useMemo(() => cards.filter(({ person }) => matchesSearch(person, search)), [cards, search]);

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { lazy, Suspense, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { settleLinks } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
 import { EmptyState } from '@/components/item/EmptyState';
+import { Spinner } from '@/components/item/Spinner';
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { Screen, useContentPadding } from '@/components/layout/Screen';
 import { ExcessNotice } from '@/components/tree/ExcessNotice';
-import { TreeCanvas } from '@/components/tree/TreeCanvas';
 import { tw } from '@/constants/theme';
 import { useRecords } from '@/hooks/useRecords';
+
+// It brings the animation and layout libraries, a third of the app's code.
+const TreeCanvas = lazy(async () => ({ default: (await import('@/components/tree/TreeCanvas')).TreeCanvas }));
 
 export function FamilyTreeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +38,11 @@ export function FamilyTreeScreen(): ReactElement {
         <View style={tw`px-3.5 pt-2`}>
           <ExcessNotice members={members} excess={excess} />
         </View>
-        <TreeCanvas members={members} links={valid} />
+        <AfterFirstFrame meanwhile={<Spinner />}>
+          <Suspense fallback={<Spinner />}>
+            <TreeCanvas members={members} links={valid} />
+          </Suspense>
+        </AfterFirstFrame>
       </View>
     </Screen>
   );

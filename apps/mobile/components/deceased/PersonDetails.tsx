@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasSuggestionSoon, type Deceased } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { Section } from '@/components/layout/Section';
 import { ServiceList } from '@/components/services/ServiceList';
 import { SuggestedServices } from '@/components/services/SuggestedServices';
@@ -33,18 +34,20 @@ export function PersonDetails({ person, justAdded }: { person: Deceased; justAdd
   return (
     <>
       <PersonPanel person={person} />
-      {suggestFirst && <SuggestedServices {...props} />}
-      <ServiceList {...props} />
-      <ComingDays {...props} />
-      {!suggestFirst && <SuggestedServices {...props} />}
-      <NotifyAddresses deceasedId={person.id} />
-      {person.notes ? (
-        <Section title={t('deceased.notes')}>
-          <Words selectable>{person.notes}</Words>
-        </Section>
-      ) : null}
-      <PastDays {...props} />
-      <PillButton look="danger" label={t('deceased.remove.button')} onPress={remove} />
+      <AfterFirstFrame>
+        {suggestFirst && <SuggestedServices {...props} />}
+        <ServiceList {...props} />
+        <ComingDays {...props} />
+        {!suggestFirst && <SuggestedServices {...props} />}
+        <NotifyAddresses deceasedId={person.id} />
+        {person.notes ? (
+          <Section title={t('deceased.notes')}>
+            <Words selectable>{person.notes}</Words>
+          </Section>
+        ) : null}
+        <PastDays {...props} />
+        <PillButton look="danger" label={t('deceased.remove.button')} onPress={remove} />
+      </AfterFirstFrame>
     </>
   );
 }

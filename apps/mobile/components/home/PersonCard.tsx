@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { formatDate, type CalendarDate, type PersonWithNextEvent } from '@memorial/core';
 import { Tappable } from '@/components/button/Tappable';
 import { EventRow } from '@/components/item/DayRow';
@@ -11,7 +12,13 @@ import { Words } from '@/components/text/Words';
 import { tw } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useSettings';
 
-export function PersonCard({ person, next, today }: PersonWithNextEvent & { today: CalendarDate }): ReactElement {
+type Props = PersonWithNextEvent & { today: CalendarDate };
+
+// Any edit works out every card's next event anew, mostly to the same answer.
+const unchanged = (a: Props, b: Props): boolean =>
+  a.person === b.person && a.today === b.today && shallow(a.next, b.next);
+
+export const PersonCard = memo(function PersonCard({ person, next, today }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
@@ -30,4 +37,4 @@ export function PersonCard({ person, next, today }: PersonWithNextEvent & { toda
       </Panel>
     </Tappable>
   );
-}
+}, unchanged);

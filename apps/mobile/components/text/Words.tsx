@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { colors, typeStyles, type ColorName, type TypeStyle } from '@/constants/theme';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { tw, typeStyles, type ColorName, type TypeStyle } from '@/constants/theme';
 import { useTypeStyle } from '@/hooks/useTypeStyle';
 
 export type Tone = Extract<ColorName, 'heading' | 'body' | 'secondary' | 'disabled' | 'link' | 'good' | 'error'>;
@@ -11,15 +11,18 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
+// Even lines, so that a centred sentence does not end on one stray character. Each platform has its own word for it.
+const { centred } = StyleSheet.create({ centred: { textAlign: 'center', textWrap: 'balance' } as TextStyle });
+const EVEN_LINES = { textBreakStrategy: 'balanced', lineBreakStrategyIOS: 'push-out' } as const;
+
 /** All text in the app, so that the large-text setting reaches all of it. */
 export function Words({ type = 'body', tone, center, style, ...props }: Props): ReactElement {
-  const typeStyle = useTypeStyle(type);
-  const color = colors[tone ?? (typeStyles[type].font === 'heading' ? 'heading' : 'body')];
-  const lineHeight = Math.round(typeStyle.fontSize * 1.4);
+  const color = tone ?? (typeStyles[type].font === 'heading' ? 'heading' : 'body');
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[typeStyle, { color, lineHeight, flexShrink: 1, minWidth: 0 }, center && { textAlign: 'center' }, style]}
+      style={[useTypeStyle(type), tw`min-w-0 shrink text-${color}`, center && centred, style]}
+      {...(center && EVEN_LINES)}
       {...props}
     />
   );
