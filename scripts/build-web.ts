@@ -1,5 +1,6 @@
-import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { fromRoot, runExpo } from './expo';
 
 runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', fromRoot('dist/web')]);
@@ -10,3 +11,7 @@ const maps = fromRoot('dist/maps');
 rmSync(maps, { recursive: true, force: true });
 mkdirSync(maps);
 for (const name of readdirSync(scripts)) if (name.endsWith('.map')) renameSync(join(scripts, name), join(maps, name));
+
+// The server sends these to browsers that take gzip.
+for (const name of readdirSync(scripts))
+  writeFileSync(join(scripts, `${name}.gz`), gzipSync(readFileSync(join(scripts, name))));

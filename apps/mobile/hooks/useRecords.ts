@@ -1,14 +1,39 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LiveRecord, RecordKind } from '@memorial/core';
 import { store } from '@/context/records';
+import type { StoreState } from '@/data/store/record-store';
 
 export function useRecords<Kind extends RecordKind>(kind: Kind): LiveRecord<Kind>[] {
   return useStore(store.state, ({ records }): LiveRecord<Kind>[] => records[kind]);
 }
 
+export function findRecord<Kind extends RecordKind>(
+  { records }: StoreState,
+  kind: Kind,
+  id?: string | null,
+): LiveRecord<Kind> | undefined {
+  return id ? (records[kind] as LiveRecord<Kind>[]).find((record) => record.id === id) : undefined;
+}
+
+export const useIsStored = (kind: RecordKind, id: string): boolean =>
+  useStore(store.state, (state) => findRecord(state, kind, id) !== undefined);
+
 /** Nothing once the record is deleted, which a sync can do at any moment. */
 export function useRecord<Kind extends RecordKind>(kind: Kind, id?: string | null): LiveRecord<Kind> | undefined {
-  return useStore(store.state, ({ records }) =>
-    (records[kind] as LiveRecord<Kind>[]).find((record) => record.id === id),
+  return useStore(store.state, (state) => findRecord(state, kind, id));
+}
+
+/** Follows the records only while this screen is on top, so that a hidden list does not slow the screen in use. */
+export function useRecordsInView<Kind extends RecordKind>(kind: Kind): LiveRecord<Kind>[] {
+  const [shown, setShown] = useState<LiveRecord<Kind>[]>(store.state.getState().records[kind]);
+  useFocusEffect(
+    useCallback(() => {
+      const show = (): void => setShown(store.state.getState().records[kind]);
+      show();
+      return store.state.subscribe(show);
+    }, [kind]),
   );
+  return shown;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { byNextEvent, matchesSearch } from '@memorial/core';
@@ -14,7 +14,7 @@ import { Screen, useContentPadding } from '@/components/layout/Screen';
 import { Words } from '@/components/text/Words';
 import { tw } from '@/constants/theme';
 import { choose } from '@/context/dialog';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordsInView } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 
 const SEARCH_FROM_PEOPLE = 10;
@@ -24,9 +24,8 @@ export function PeopleScreen(): ReactElement {
   const navigation = useNavigation();
   const padding = useContentPadding();
   const today = useToday();
-  // Home lies under the screen that saves, and must not hold up its answer.
-  const people = useDeferredValue(useRecords('deceased'));
-  const services = useDeferredValue(useRecords('services'));
+  const people = useRecordsInView('deceased');
+  const services = useRecordsInView('services');
   const [search, setSearch] = useState('');
   const cards = useMemo(() => byNextEvent(people, services, today), [people, services, today]);
   const found = useMemo(() => cards.filter(({ person }) => matchesSearch(person, search)), [cards, search]);

@@ -7,6 +7,7 @@ import { ChoicePills } from '@/components/input/ChoicePills';
 import { ToggleRow } from '@/components/input/ToggleRow';
 import { LinkRow } from '@/components/item/LinkRow';
 import { ReminderBanner } from '@/components/item/ReminderBanner';
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { Rule } from '@/components/layout/Panel';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -76,19 +77,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </Section>
 
-      <AccountSection />
+      <AfterFirstFrame>
+        <AccountSection />
 
-      <Section title={t('settings.data')}>
-        <LinkRow
-          label={t('yourData.title')}
-          detail={t('settings.yourDataDetail')}
-          onPress={() => navigation.navigate('YourData')}
-        />
-      </Section>
+        <Section title={t('settings.data')}>
+          <LinkRow
+            label={t('yourData.title')}
+            detail={t('settings.yourDataDetail')}
+            onPress={() => navigation.navigate('YourData')}
+          />
+        </Section>
 
-      <Words type="small" tone="secondary" center>
-        {t('settings.version', { version: Constants.expoConfig?.version })}
-      </Words>
+        <Words type="small" tone="secondary" center>
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Words>
+      </AfterFirstFrame>
     </Screen>
   );
 }

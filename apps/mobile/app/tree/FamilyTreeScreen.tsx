@@ -10,7 +10,7 @@ import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { Screen, useContentPadding } from '@/components/layout/Screen';
 import { ExcessNotice } from '@/components/tree/ExcessNotice';
 import { tw } from '@/constants/theme';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordsInView } from '@/hooks/useRecords';
 
 // It brings the animation and layout libraries, a third of the app's code.
 const TreeCanvas = lazy(async () => ({ default: (await import('@/components/tree/TreeCanvas')).TreeCanvas }));
@@ -18,8 +18,8 @@ const TreeCanvas = lazy(async () => ({ default: (await import('@/components/tree
 export function FamilyTreeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const members = useRecords('treeMembers');
-  const links = useRecords('treeLinks');
+  const members = useRecordsInView('treeMembers');
+  const links = useRecordsInView('treeLinks');
   const { valid, excess } = useMemo(() => settleLinks(links), [links]);
   const { paddingBottom } = useContentPadding();
 

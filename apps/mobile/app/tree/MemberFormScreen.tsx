@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { changedFields, linkFor, treeMemberFormSchema, treeMemberFormText } from '@memorial/core';
 import type { ScreenProps } from '@/app/routes';
 import { PillButton } from '@/components/button/PillButton';
+import { SaveButton } from '@/components/button/SaveButton';
 import { ChoicePills } from '@/components/input/ChoicePills';
 import { DateField } from '@/components/input/DateField';
 import { PhotoField } from '@/components/input/PhotoField';
@@ -51,17 +52,15 @@ export function MemberFormScreen({ route, navigation }: ScreenProps<'MemberForm'
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const [save, saving] = useAction(
-    form.handleSubmit(async (details) => {
-      const link = addTo && relative && !current ? linkFor(relative.id, addTo.relation, id) : undefined;
-      if (!treeAccepts({ newMember: !current, link })) return;
-      await editor.save(
-        { kind: 'treeMembers', id, fields: changedFields(original ?? {}, details), defaults: original },
-        ...(link ? [{ kind: 'treeLinks' as const, id: newId(), fields: link }] : []),
-      );
-      leave(t('common.saved'));
-    }),
-  );
+  const save = form.handleSubmit(async (details) => {
+    const link = addTo && relative && !current ? linkFor(relative.id, addTo.relation, id) : undefined;
+    if (!treeAccepts({ newMember: !current, link })) return;
+    await editor.save(
+      { kind: 'treeMembers', id, fields: changedFields(original ?? {}, details), defaults: original },
+      ...(link ? [{ kind: 'treeLinks' as const, id: newId(), fields: link }] : []),
+    );
+    leave(t('common.saved'));
+  });
 
   const [remove] = useAction(async (name: string) => {
     const question = { title: t('tree.form.deleteQuestion', { name }), message: t('tree.form.deleteMessage') };
@@ -94,7 +93,7 @@ export function MemberFormScreen({ route, navigation }: ScreenProps<'MemberForm'
       <DateField control={control} name="birthDate" label={t('tree.form.birthDate')} notFuture />
       <DateField control={control} name="deathDate" label={t('tree.form.deathDate')} notFuture />
       <TextField control={control} name="notes" label={t('tree.form.notes')} multiline />
-      <PillButton label={t('common.save')} busy={saving} onPress={save} />
+      <SaveButton onSave={save} />
       {original && <RelativeList memberId={id} />}
       {original && current && (
         <PillButton look="danger" label={t('tree.form.delete')} onPress={() => remove(current.name)} />

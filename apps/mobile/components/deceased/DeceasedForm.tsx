@@ -1,19 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
+import { useStore } from 'zustand';
 import { deceasedFormSchema, deceasedFormText, LIMITS, type DeceasedDetails } from '@memorial/core';
-import { PillButton } from '@/components/button/PillButton';
+import { SaveButton } from '@/components/button/SaveButton';
 import { DateField } from '@/components/input/DateField';
 import { PhotoField } from '@/components/input/PhotoField';
 import { TextField } from '@/components/input/TextField';
 import { Notice } from '@/components/item/Notice';
+import { store } from '@/context/records';
 import { showSuccess } from '@/context/toast';
-import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { findRecord, useIsStored } from '@/hooks/useRecords';
 import { useSavePerson, type BeforeStore } from '@/hooks/useSavePerson';
 import { useLanguage } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -37,14 +38,15 @@ export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props)
   const navigation = useNavigation();
   const language = useLanguage();
   const today = useToday();
-  const current = useRecord('deceased', id);
-  const [original] = useState(current);
-  const isFull = useRecords('deceased').length >= LIMITS.people;
+  const [original] = useState(() => findRecord(store.state.getState(), 'deceased', id));
+  const isStored = useIsStored('deceased', id);
+  const isFull = useStore(store.state, ({ records }) => records.deceased.length >= LIMITS.people);
 
   // A death entered in Japan can still be "tomorrow" where the phone is now.
   const latest = original && original.deathDate > today ? original.deathDate : today;
+  const resolver = useMemo(() => zodResolver(deceasedFormSchema(latest, language)), [latest, language]);
   const { control, formState, getFieldState, handleSubmit, setFocus, trigger } = useForm({
-    resolver: zodResolver(deceasedFormSchema(latest, language)),
+    resolver,
     defaultValues: deceasedFormText(original ?? initial, language),
     mode: 'onTouched',
   });
@@ -57,14 +59,12 @@ export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props)
     if (getFieldState('birthDate').invalid) void trigger('birthDate');
   }, [deathDate, getFieldState, trigger]);
 
-  const [save, saving] = useAction(
-    handleSubmit(async (details) => {
-      if (!(await savePerson(details))) return;
-      release();
-      showSuccess(t('common.saved'));
-      navigation.dispatch(StackActions.popTo('DeceasedDetail', { deceasedId: id, justAdded: !original }));
-    }),
-  );
+  const save = handleSubmit(async (details) => {
+    if (!(await savePerson(details))) return;
+    release();
+    showSuccess(t('common.saved'));
+    navigation.dispatch(StackActions.popTo('DeceasedDetail', { deceasedId: id, justAdded: !original }));
+  });
 
   const thenTo = (next: keyof DeceasedDetails): TextInputProps => ({
     enterKeyHint: 'next',
@@ -74,8 +74,8 @@ export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props)
 
   return (
     <>
-      {original && !current && <Notice message={t('deceased.form.deletedMeanwhile')} />}
-      {!original && !current && isFull && (
+      {original && !isStored && <Notice message={t('deceased.form.deletedMeanwhile')} />}
+      {!original && !isStored && isFull && (
         <Notice trouble message={t('deceased.form.full', { limit: LIMITS.people })} />
       )}
       <PhotoField control={control} name="photoUrl" />
@@ -116,7 +116,7 @@ export function DeceasedForm({ id, initial = {}, beforeStore, children }: Props)
         multiline
       />
       {children}
-      <PillButton label={t('common.save')} busy={saving} onPress={save} />
+      <SaveButton onSave={save} />
     </>
   );
 }

@@ -29,11 +29,13 @@ export function AddAddressForm({ deceasedId, existing }: { deceasedId: string; e
     handleSubmit(async ({ typed }) => {
       const { accepted, refused } = readAddressList(typed, existing, language);
       if (accepted.length) {
+        // Rows saved at one moment are listed by id, so sorted ids keep the order in which they were typed.
+        const ids = accepted.map(() => newId()).sort();
         await editor.save(
-          ...accepted.map((address) => ({
+          ...ids.map((id, index) => ({
             kind: 'notifyEmails' as const,
-            id: newId(),
-            fields: { deceasedId, address },
+            id,
+            fields: { deceasedId, address: accepted[index] },
           })),
         );
         reset({ typed: refused.map(({ text }) => text).join(', ') }, { keepDefaultValues: true });

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,7 @@ import { Tappable } from '@/components/button/Tappable';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { CountBadge } from '@/components/item/CountBadge';
 import { Words } from '@/components/text/Words';
-import { glow, tw } from '@/constants/theme';
+import { colors, glow, tw } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useTypeStyle';
 
 const ICONS: Record<TabName, IconName> = {
@@ -17,6 +18,9 @@ const ICONS: Record<TabName, IconName> = {
   Magnifier: 'magnifier',
   Club: 'card',
 };
+
+// Text that scrolls behind the bar fades out, and does not show in the gap below it.
+const FADE = [`${colors.ground}00`, colors.ground, colors.ground] as const;
 
 export function FloatingTabs({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +36,7 @@ export function FloatingTabs({ state, descriptors, navigation, insets }: BottomT
         { paddingBottom: Math.max(insets.bottom, 10), pointerEvents: 'box-none' },
       ]}
     >
+      <LinearGradient colors={FADE} style={[tw`absolute inset-0`, { pointerEvents: 'none' }]} />
       <View
         role="tablist"
         style={[

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changedFields, serviceFormSchema, serviceFormText, type Deceased, type MemorialService } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
+import { SaveButton } from '@/components/button/SaveButton';
 import { Notice } from '@/components/item/Notice';
 import { Words } from '@/components/text/Words';
 import { editor, newId } from '@/context/records';
@@ -30,11 +31,11 @@ export function ServiceForm({ person, serviceId }: { person: Deceased; serviceId
   const [deleting, setDeleting] = useState(false);
 
   const [initial] = useState(() => serviceFormText(original ?? {}, language));
-  const form = useForm({
-    resolver: zodResolver(serviceFormSchema(person.deathDate, language)),
-    defaultValues: initial,
-    mode: 'onTouched',
-  });
+  const resolver = useMemo(
+    () => zodResolver(serviceFormSchema(person.deathDate, language)),
+    [person.deathDate, language],
+  );
+  const form = useForm({ resolver, defaultValues: initial, mode: 'onTouched' });
   const release = useLeaveGuard(form.formState.isDirty);
 
   function leave(): void {
@@ -42,17 +43,15 @@ export function ServiceForm({ person, serviceId }: { person: Deceased; serviceId
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const [save, saving] = useAction(
-    form.handleSubmit(async (details) => {
-      if (!current && !hasRoom(1)) return;
-      // A standard title that is merely shown in another language has not been changed.
-      const fields = changedFields({ ...original, title: initial.title }, details);
-      // The defaults make the record whole again if a sync deleted it meanwhile.
-      await editor.save({ kind: 'services', id, fields, defaults: { ...original, deceasedId: person.id } });
-      showSuccess(t('common.saved'));
-      leave();
-    }),
-  );
+  const save = form.handleSubmit(async (details) => {
+    if (!current && !hasRoom(1)) return;
+    // A standard title that is merely shown in another language has not been changed.
+    const fields = changedFields({ ...original, title: initial.title }, details);
+    // The defaults make the record whole again if a sync deleted it meanwhile.
+    await editor.save({ kind: 'services', id, fields, defaults: { ...original, deceasedId: person.id } });
+    showSuccess(t('common.saved'));
+    leave();
+  });
 
   const [remove] = useAction(async (unwanted: MemorialService) => {
     setDeleting(true);
@@ -65,7 +64,7 @@ export function ServiceForm({ person, serviceId }: { person: Deceased; serviceId
       <Words type="heading">{person.name}</Words>
       {original && !current && !deleting && <Notice message={t('services.form.deletedMeanwhile')} />}
       <ServiceFields form={form} deathDate={person.deathDate} isNew={!original} />
-      <PillButton label={t('common.save')} busy={saving} onPress={save} />
+      <SaveButton onSave={save} />
       {original && current && (
         <PillButton look="danger" label={t('services.remove.button')} onPress={() => remove(current)} />
       )}

@@ -1,10 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type { TreeLink, TreeMember } from '@memorial/core';
-import { layOutTree, type Line, type Size } from '@memorial/core/tree-layout';
+import { layOutTree, type Line, type Point, type Size } from '@memorial/core/tree-layout';
 import { PillButton } from '@/components/button/PillButton';
 import { tw } from '@/constants/theme';
 import { usePanZoom } from '@/hooks/usePanZoom';
@@ -31,6 +31,9 @@ export function TreeCanvas({ members, links }: { members: TreeMember[]; links: T
   const latest = tree.cards.reduce((a, b) => (b.member.updatedAt > a.member.updatedAt ? b : a));
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const { gesture, style, zoomBy, justDragged } = usePanZoom(tree, frame, latest);
+  // What is in view comes first; a large tree's other cards follow.
+  const whole = useDeferredValue(true, false);
+  const drawn = ({ x, y }: Point): boolean => whole || Math.hypot(x - latest.x, y - latest.y) < 4 * width;
 
   return (
     <GestureHandlerRootView style={tw`flex-1 gap-2`}>
@@ -47,10 +50,10 @@ export function TreeCanvas({ members, links }: { members: TreeMember[]; links: T
             testID="tree"
             style={[tw`absolute`, { width: tree.width, height: tree.height, transformOrigin: 'top left' }, style]}
           >
-            {tree.lines.map((line, index) => (
+            {tree.lines.filter(drawn).map((line, index) => (
               <Stroke key={index} {...line} />
             ))}
-            {tree.cards.map((card) => (
+            {tree.cards.filter(drawn).map((card) => (
               <MemberCard key={card.member.id} {...card} {...{ width, height, justDragged }} />
             ))}
           </Animated.View>
