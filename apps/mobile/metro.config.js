@@ -12,6 +12,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 
 // A module runs when it is first used, so Home does not wait for the other screens.
+// One that must run for its effect needs a bare `import '…'`.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

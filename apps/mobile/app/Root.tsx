@@ -15,6 +15,7 @@ import { fontFiles } from '@/constants/fonts';
 import { tw } from '@/constants/theme';
 import { queryClient } from '@/context/query-client';
 import { openRecords } from '@/context/records';
+import '@/context/translation';
 import { becomeSoleCopy } from '@/device/sole-copy';
 import { Navigation } from './Navigation';
 

@@ -1,6 +1,3 @@
-// expo-camera mirrors any camera that does not say it faces back, and mirrored print cannot be read.
-document.head.appendChild(document.createElement('style')).textContent = 'video { transform: none !important }';
-
 /** Few browsers can zoom a camera, so the screen does all of the enlarging. */
 export const lensShare = (): { factor: number; zoom: number } => ({ factor: 1, zoom: 0 });
 

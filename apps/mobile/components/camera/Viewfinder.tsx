@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { tw } from '@/constants/theme';
+import '@/device/camera-setup';
 
 export const STILL_OPTIONS = { quality: 0.9, shutterSound: false, imageType: 'jpg' } as const;
 

@@ -1,0 +1,2 @@
+// A phone's camera needs no preparing; a browser's does.
+export {};
