@@ -16,7 +16,6 @@ type Result = 'written' | 'refused' | 'busy';
 
 /** Minutes from each failed try to the next. The first retry comes with the next run. */
 const BACK_OFF = [0, 1, 5, 15, 30, 60];
-const LINGER_MS = 10;
 const BUSY_PAUSE_MS = 10;
 const DATABASE_PAUSE_MS = 500;
 const DATABASE_PATIENCE_MS = 60_000;
@@ -61,7 +60,6 @@ export class LedgerWriter {
   failure?: Error;
   private queue: Entry[] = [];
   private writing?: Promise<void>;
-  private wake?: () => void;
 
   constructor(
     private readonly context: ServerContext,
@@ -86,25 +84,14 @@ export class LedgerWriter {
 
   private add(entry: Entry): void {
     this.queue.push(entry);
-    if (entry.answer) this.wake?.();
     this.writing ??= this.writeAll();
-  }
-
-  /** No connection waits on an outcome, so it rides with the next hand-over and does not make that wait for a commit. */
-  private async gather(): Promise<void> {
-    if (!this.queue.some(({ answer }) => answer)) {
-      await new Promise<void>((resolve) => {
-        this.wake = resolve;
-        setTimeout(resolve, LINGER_MS);
-      });
-    }
-    await nextTurn();
   }
 
   private async writeAll(): Promise<void> {
     let giveUpAt = Infinity;
     do {
-      await this.gather();
+      // Replies that have come meanwhile join this commit.
+      await nextTurn();
       const entries = this.queue.splice(0);
       try {
         const results = await this.write(entries);
