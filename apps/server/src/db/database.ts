@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -60,6 +61,8 @@ export async function connect({ databaseUrl, dataDir }: Config, log: Logger): Pr
     pool,
     databaseUrl: source.url,
     async close() {
+      // pg-boss does not await the write that completes a job, and `end` drops queries that are still queued.
+      while (pool.waitingCount > 0) await sleep(10);
       await pool.end();
       await source.stop?.();
     },
