@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/app/routes';
 import { PillButton } from '@/components/button/PillButton';
 import { PersonGone } from '@/components/deceased/PersonGone';
 import { Notice } from '@/components/item/Notice';
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { Panel } from '@/components/layout/Panel';
 import { Screen } from '@/components/layout/Screen';
 import { AddAddressForm } from '@/components/mail/AddAddressForm';
@@ -54,50 +55,52 @@ export function NotifyEmailsScreen({ route, navigation }: ScreenProps<'NotifyEma
         </Words>
         <Words tone="secondary">{t('notify.count', { count: mailed.length, limit: LIMITS.addressesPerPerson })}</Words>
       </View>
-      {!profile && (
-        <Notice title={t('notify.signInNeeded')} message={t('notify.signInWhy')}>
-          <View style={tw`flex-row flex-wrap gap-2`}>
-            <PillButton
-              look="outline"
-              label={t('account.signIn.title')}
-              onPress={() => navigation.navigate('SignIn')}
-              style={tw`grow`}
-            />
-            <PillButton
-              look="outline"
-              label={t('club.join')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Club' })}
-              style={tw`grow`}
-            />
-          </View>
-        </Notice>
-      )}
-      {profile && !online && <Notice title={t('common.offline')} message={t('notify.offline')} />}
-      {profile?.member.status === 'suspended' && <Notice trouble message={t('notify.suspended')} />}
-      {service ? (
-        <ServiceMailCard
-          {...{ service, services, addresses, view }}
-          onChoose={(id) => navigation.setParams({ serviceId: id })}
-        />
-      ) : (
-        <Panel>
-          <Words tone="secondary">{t('notify.noService')}</Words>
-          <PillButton
-            look="outline"
-            label={t('services.add')}
-            onPress={() => navigation.navigate('ServiceForm', { deceasedId })}
+      <AfterFirstFrame>
+        {!profile && (
+          <Notice title={t('notify.signInNeeded')} message={t('notify.signInWhy')}>
+            <View style={tw`flex-row flex-wrap gap-2`}>
+              <PillButton
+                look="outline"
+                label={t('account.signIn.title')}
+                onPress={() => navigation.navigate('SignIn')}
+                style={tw`grow`}
+              />
+              <PillButton
+                look="outline"
+                label={t('club.join')}
+                onPress={() => navigation.popTo('Tabs', { screen: 'Club' })}
+                style={tw`grow`}
+              />
+            </View>
+          </Notice>
+        )}
+        {profile && !online && <Notice title={t('common.offline')} message={t('notify.offline')} />}
+        {profile?.member.status === 'suspended' && <Notice trouble message={t('notify.suspended')} />}
+        {service ? (
+          <ServiceMailCard
+            {...{ service, services, addresses, view }}
+            onChoose={(id) => navigation.setParams({ serviceId: id })}
           />
-        </Panel>
-      )}
-      {mailed.length ? (
-        <AddressList addresses={addresses} excess={excess} now={view.now} />
-      ) : (
-        <Panel style={tw`gap-1`}>
-          <Words type="strong">{t('notify.none')}</Words>
-          <Words tone="secondary">{t('notify.purpose')}</Words>
-        </Panel>
-      )}
-      <AddAddressForm deceasedId={deceasedId} existing={mailed.map(({ address }) => address)} />
+        ) : (
+          <Panel>
+            <Words tone="secondary">{t('notify.noService')}</Words>
+            <PillButton
+              look="outline"
+              label={t('services.add')}
+              onPress={() => navigation.navigate('ServiceForm', { deceasedId })}
+            />
+          </Panel>
+        )}
+        {mailed.length ? (
+          <AddressList addresses={addresses} excess={excess} now={view.now} />
+        ) : (
+          <Panel style={tw`gap-1`}>
+            <Words type="strong">{t('notify.none')}</Words>
+            <Words tone="secondary">{t('notify.purpose')}</Words>
+          </Panel>
+        )}
+        <AddAddressForm deceasedId={deceasedId} existing={mailed.map(({ address }) => address)} />
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { Screen } from '@/components/layout/Screen';
 import { MailTroubleNotice } from '@/components/mail/MailTroubleNotice';
 import { refreshMail } from '@/context/mail';
@@ -19,10 +20,12 @@ export function ReminderCheckScreen(): ReactElement {
   return (
     <Screen title={t('reminders.check.title')}>
       <Verdict />
-      <MailTroubleNotice always />
-      <HeldReminders />
-      <AndroidAdvice />
-      <BackupAndMail />
+      <AfterFirstFrame>
+        <MailTroubleNotice always />
+        <HeldReminders />
+        <AndroidAdvice />
+        <BackupAndMail />
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -59,25 +59,25 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </Section>
 
-      <Section title={t('settings.display')}>
-        <ChoicePills
-          label={t('settings.textSize')}
-          choices={[
-            { value: 'standard', label: t('settings.standard') },
-            { value: 'large', label: t('settings.large') },
-          ]}
-          value={largeText ? 'large' : 'standard'}
-          onChange={(size) => saving(store.writeLocal(LARGE_TEXT, size === 'large'))}
-        />
-        <ChoicePills
-          label={t('settings.language')}
-          choices={LANGUAGE_CHOICES}
-          value={settings.language}
-          onChange={(language) => saving(changeSettings({ language }))}
-        />
-      </Section>
-
       <AfterFirstFrame>
+        <Section title={t('settings.display')}>
+          <ChoicePills
+            label={t('settings.textSize')}
+            choices={[
+              { value: 'standard', label: t('settings.standard') },
+              { value: 'large', label: t('settings.large') },
+            ]}
+            value={largeText ? 'large' : 'standard'}
+            onChange={(size) => saving(store.writeLocal(LARGE_TEXT, size === 'large'))}
+          />
+          <ChoicePills
+            label={t('settings.language')}
+            choices={LANGUAGE_CHOICES}
+            value={settings.language}
+            onChange={(language) => saving(changeSettings({ language }))}
+          />
+        </Section>
+
         <AccountSection />
 
         <Section title={t('settings.data')}>

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** For what lies below the fold: the top of the screen answers the tap, and this follows. */
+/** For the heavy part of a screen: the rest answers the tap and starts the transition, and this follows. */
 export function AfterFirstFrame({
   children,
   meanwhile = null,
