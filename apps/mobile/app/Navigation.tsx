@@ -1,5 +1,5 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { colors } from '@/constants/theme';
@@ -14,8 +14,9 @@ export function Navigation(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
 
-  // A parent's effect runs after its children's, so features may navigate as they start.
-  useEffect(() => startFeatures(), []);
+  // Home is drawn first. The navigator is then ready, so features may navigate as they start.
+  const drawn = useDeferredValue(true, false);
+  useEffect(() => (drawn ? startFeatures() : undefined), [drawn]);
 
   // Browsers choose between Japanese and Chinese forms of a kanji by the page's language.
   useEffect(() => {

@@ -20,7 +20,10 @@ export const reporter = createReporter({
   build: {
     appVersion: asVersion(Constants.expoConfig?.version),
     os: Platform.OS as FaultReport['os'],
-    osVersion: asVersion(osVersion),
+    // Read with the first report, so that the launch does not wait for expo-device.
+    get osVersion() {
+      return asVersion(osVersion);
+    },
   },
 });
 
