@@ -18,6 +18,8 @@ afterEach(() => {
 export async function launchApp() {
   await store.open();
   render(<Root />);
+  // The features start in a deferred render, which only act() waits for.
+  await act(() => store.transact(() => []));
   await screen.findAllByRole('tab');
 }
 
