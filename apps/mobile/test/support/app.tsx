@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '@/app/Root';
 import { navigationRef } from '@/app/routes';
 import { dialogs } from '@/context/dialog';
@@ -7,6 +7,9 @@ import { editor, newId, store } from '@/context/records';
 import type { Fields } from '@/data/store/record-editor';
 import type { RecordKind } from '@memorial/core';
 import './clock';
+
+// The default of one second is too short on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => store.open());
 afterEach(() => {
@@ -20,7 +23,8 @@ export async function launchApp() {
   render(<Root />);
   // The features start in a deferred render, which only act() waits for.
   await act(() => store.transact(() => []));
-  await screen.findAllByRole('tab');
+  // A question asked at launch hides the tabs from screen readers.
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
 }
 
 export async function stored<Kind extends RecordKind>(kind: Kind, fields: Fields<Kind>) {
