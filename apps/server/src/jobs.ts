@@ -18,7 +18,11 @@ export interface Job<Data extends object = object> {
 const KEEP_SECONDS = 3600;
 const FIRST_RETRY_SECONDS = 15;
 
-export function createBoss(connection: pg.Pool | pg.PoolClient, options: { works: boolean }): PgBoss {
+export interface Queryable {
+  query(text: string, values: unknown[]): Promise<pg.QueryResult>;
+}
+
+export function createBoss(connection: Queryable, options: { works: boolean }): PgBoss {
   return new PgBoss({
     db: { executeSql: (text, values) => connection.query(text, values) },
     supervise: options.works,

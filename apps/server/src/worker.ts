@@ -1,9 +1,10 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { confirmationMailJob, resetMailJob, sweepSecretsJob } from './accounts/mail-jobs';
 import { forgetQrPeopleJob } from './company/redeem';
 import type { ServerContext } from './context';
 import { expireReportsJob } from './diagnostics/expire';
 import { sweepThrottlesJob } from './http/throttle';
-import { createBoss, type Job } from './jobs';
+import { createBoss, type Job, type Queryable } from './jobs';
 import { summariseError } from './logger';
 import { sendMailJob, sweepMailAllowancesJob } from './mail/jobs';
 import { sweepPhotosJob } from './media/sweep';
@@ -24,10 +25,27 @@ export const JOBS: readonly Job[] = [
 const POLL_SECONDS = 1;
 const STOP_TIMEOUT_MS = 20_000;
 
+/** pg-boss stops without waiting for a fetch that is under way, or for the write that ends a job. */
+function watchQueries(pool: Queryable): Queryable & { settled(): Promise<void> } {
+  const running = new Set<Promise<unknown>>();
+  return {
+    query(text, values) {
+      const query = pool.query(text, values).finally(() => running.delete(query));
+      running.add(query);
+      return query;
+    },
+    async settled() {
+      // The answer to one query may start the next.
+      while (running.size > 0) await Promise.allSettled(running).then(() => nextTurn());
+    },
+  };
+}
+
 export async function startWorker(context: ServerContext): Promise<{ stop(): Promise<void> }> {
   const { log } = context;
   const stopping = new AbortController();
-  const boss = createBoss(context.pool, { works: true });
+  const queries = watchQueries(context.pool);
+  const boss = createBoss(queries, { works: true });
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
   await boss.start();
 
@@ -52,7 +70,10 @@ export async function startWorker(context: ServerContext): Promise<{ stop(): Pro
   return {
     async stop() {
       stopping.abort();
+      for (const { name } of JOBS) await boss.offWork(name);
+      await queries.settled();
       await boss.stop({ timeout: STOP_TIMEOUT_MS });
+      await queries.settled();
     },
   };
 }

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -61,8 +60,6 @@ export async function connect({ databaseUrl, dataDir }: Config, log: Logger): Pr
     pool,
     databaseUrl: source.url,
     async close() {
-      // pg-boss does not await the write that completes a job, and `end` drops queries that are still queued.
-      while (pool.waitingCount > 0) await sleep(10);
       await pool.end();
       await source.stop?.();
     },
