@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { parseReminderId, type HeldReminder } from '@memorial/core';
 import { navigationRef } from '@/app/routes';
 import { createReminderKeeper } from '@/data/reminders/keeper';
+import { findRecord } from '@/data/store/find-record';
 import type { StoreState } from '@/data/store/record-store';
 import { scheduler } from '@/device/scheduler';
 import { restartIfZoneChanged } from '@/device/time-zone';
@@ -59,8 +60,7 @@ function onStoreChange({ opened, records }: StoreState, before: StoreState): voi
 }
 
 function openPersonOf(reminderId: string): void {
-  const deceasedId = parseReminderId(reminderId)?.deceasedId;
-  const person = store.state.getState().records.deceased.find(({ id }) => id === deceasedId);
+  const person = findRecord(store.state.getState(), 'deceased', parseReminderId(reminderId)?.deceasedId);
   if (person) navigationRef.navigate('DeceasedDetail', { deceasedId: person.id });
 }
 

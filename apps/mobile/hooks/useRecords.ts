@@ -3,18 +3,10 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LiveRecord, RecordKind } from '@memorial/core';
 import { store } from '@/context/records';
-import type { StoreState } from '@/data/store/record-store';
+import { findRecord } from '@/data/store/find-record';
 
 export function useRecords<Kind extends RecordKind>(kind: Kind): LiveRecord<Kind>[] {
   return useStore(store.state, ({ records }): LiveRecord<Kind>[] => records[kind]);
-}
-
-export function findRecord<Kind extends RecordKind>(
-  { records }: StoreState,
-  kind: Kind,
-  id?: string | null,
-): LiveRecord<Kind> | undefined {
-  return id ? (records[kind] as LiveRecord<Kind>[]).find((record) => record.id === id) : undefined;
 }
 
 export const useIsStored = (kind: RecordKind, id: string): boolean =>
