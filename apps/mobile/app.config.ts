@@ -66,6 +66,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     './plugins/with-android-storage',
     './plugins/with-backend-address',
+    './plugins/with-reminder-receiver',
   ],
 };
 

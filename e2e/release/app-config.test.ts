@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { expect, it } from 'vitest';
 import manifest from '../../package.json';
 import { EXPO_CLI, expoOptions } from '../../scripts/expo';
@@ -25,6 +27,24 @@ it('declares exact alarms on Android, and nothing that the app does not use', ()
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
   expect(asked.sort()).toEqual(['CAMERA', 'INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+});
+
+it("puts our receiver in the place of expo-notifications' own, for all of its broadcasts", async () => {
+  const require = createRequire(import.meta.url);
+  const { Manifest } = require('expo/config-plugins').AndroidConfig;
+  const library = dirname(require.resolve('expo-notifications/package.json'));
+  const receiversOf = (file) => file.manifest.application[0].receiver;
+  const [theirs] = receiversOf(
+    await Manifest.readAndroidManifestAsync(join(library, 'android/src/main/AndroidManifest.xml')),
+  );
+
+  expect(receiversOf(android.manifest)).toEqual([
+    { $: { 'android:name': `expo.modules.notifications${theirs.$['android:name']}`, 'tools:node': 'remove' } },
+    {
+      $: { 'android:name': 'memorial.reminders.ReminderReceiver', 'android:exported': 'false' },
+      'intent-filter': [{ action: theirs['intent-filter'][0].action }],
+    },
+  ]);
 });
 
 it("keeps records and photos in the phone's own backups, with room for the largest family", () => {

@@ -201,6 +201,27 @@ it('doubles no reminder that fired before the phone was switched off, and gives 
   expect(shownAt()).toEqual(['2027-03-02 08:00', '2027-04-02 08:00']);
 });
 
+it.each([
+  ['left closed', undefined],
+  ['opened before it shows', 10],
+  ['opened after it shows', 60],
+])('gives a reminder once when the phone was off at its time, with the app %s', async (_app, openedAfterSeconds) => {
+  await register('2024-01-02');
+  await launch().rebuild();
+  if (onAndroid) loseAlarms();
+  setClock('2027-03-02', '10:00');
+  await boot();
+  if (openedAfterSeconds) {
+    jest.setSystemTime(Date.now() + openedAfterSeconds * 1000);
+    await deliverDue();
+    await launch().rebuild();
+  }
+  setClock('2027-04-03', '00:00');
+  await deliverDue();
+
+  expect(system.shown.map(({ at }) => localClock(new Date(at)).date)).toEqual(['2027-03-02', '2027-04-02']);
+});
+
 it.each([1, 5, 20])('misses and doubles no day in 33 years for %i people', async (count) => {
   const END = '2060-03-01';
   let seed = count;

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { z } from 'zod';
 import { typedTime } from '@memorial/core';
 import { PillButton } from '@/components/button/PillButton';
@@ -46,11 +45,6 @@ export function ReminderTimeForm(): ReactElement {
       <Words type="small" tone="secondary">
         {t('settings.timeNote')}
       </Words>
-      {Platform.OS === 'android' && (
-        <Words type="small" tone="secondary">
-          {t('settings.switchedOffNote')}
-        </Words>
-      )}
     </>
   );
 }

@@ -9,8 +9,6 @@ export const settings = defineText(
     switchesNote: 'These switches silence your phone only. Service e-mails still go to relatives.',
     time: 'Reminder time',
     timeNote: 'Service e-mails go at this time too, in Japan time.',
-    switchedOffNote:
-      'A reminder is lost if the phone is switched off at this time. Choose a time when it is always on.',
     timeSaved: 'Reminders will come at {{time}}',
     display: 'Display',
     textSize: 'Text size',
@@ -33,7 +31,6 @@ export const settings = defineText(
     switchesNote: 'オフにして止まるのは、端末への通知だけです。ご親族への案内メールは送られます。',
     time: '通知の時刻',
     timeNote: '案内メールも、日本時間のこの時刻に送られます。',
-    switchedOffNote: 'この時刻に電源が切れていると、その通知は届きません。いつも電源が入っている時刻をお選びください。',
     timeSaved: '{{time}}に通知します',
     display: '表示',
     textSize: '文字の大きさ',

@@ -46,10 +46,12 @@ async function present(entry, appIsOpen) {
   if (!appIsOpen || (await handler?.handleNotification(notification))?.shouldShowBanner) system.shown.push(entry);
 }
 
+const alarmOf = (entry) => entry.alarmAt ?? entry.at;
+
 /** Fires every alarm up to the present. */
 export async function deliverDue({ appIsOpen = false } = {}) {
   for (const entry of pendingInOrder()) {
-    if (entry.at > Date.now() || !entry.armed) continue;
+    if (alarmOf(entry) > Date.now() || !entry.armed) continue;
     system.pending.delete(entry.id);
     await present(entry, appIsOpen);
   }
@@ -58,10 +60,12 @@ export async function deliverDue({ appIsOpen = false } = {}) {
 /** What a force stop or the pause of an unused app does on Android. */
 export const loseAlarms = () => system.pending.forEach((entry) => (entry.armed = false));
 
-/** Switching the phone on. Android sets the alarms that lie ahead again, and forgets the others unshown. */
+/** Switching the phone on. On Android, ReminderReceiver.kt moves today's ahead, and the library forgets what is past. */
 export async function boot() {
+  const soon = Date.now() + 30_000;
   for (const entry of isAndroid ? pendingInOrder() : []) {
-    if (entry.at < Date.now()) system.pending.delete(entry.id);
+    if (entry.at < soon && new Date(entry.at).toDateString() === new Date().toDateString()) entry.alarmAt = soon;
+    if (alarmOf(entry) < Date.now()) system.pending.delete(entry.id);
     else entry.armed = true;
   }
   await deliverDue();
