@@ -42,6 +42,14 @@ for (const language of LANGUAGES) {
     await button(page, common.save).click();
     await expect(text(page, '佐藤 きよ')).toBeVisible();
 
+    await button(page, account.email.title).click();
+    await field(page, account.fields.newEmail).fill('kiyo@example.org');
+    await field(page, account.fields.password).fill('a new password');
+    await audit(page);
+    await button(page, common.save).click();
+    await expect(text(page, club.confirm.title)).toBeVisible();
+    await inbox.waitFor('kiyo@example.org');
+
     await button(page, account.password.title).click();
     await field(page, account.fields.currentPassword).fill('a new password');
     await field(page, account.fields.newPassword).fill('a third password');

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { AnnouncementScreen } from './announcements/AnnouncementScreen';
 import { AnnouncementsScreen } from './announcements/AnnouncementsScreen';
+import { ChangeEmailScreen } from './club/ChangeEmailScreen';
 import { ChangePasswordScreen } from './club/ChangePasswordScreen';
 import { DeleteAccountScreen } from './club/DeleteAccountScreen';
 import { MemberDetailsScreen } from './club/MemberDetailsScreen';
@@ -45,6 +46,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="MailPreview" getComponent={() => MailPreviewScreen} />
 
       <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
       <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       <Stack.Screen name="MemberDetails" getComponent={() => MemberDetailsScreen} />

@@ -18,6 +18,7 @@ export type StackParams = {
 
   SignIn: undefined;
   ResetPassword: { email: string };
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   MemberDetails: undefined;
   DeleteAccount: undefined;

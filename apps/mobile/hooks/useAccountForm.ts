@@ -19,6 +19,7 @@ export function useAccountForm<Values extends FieldValues, Output>(
   schema: ZodType<Output, Values>,
   defaultValues: Values,
   send: (output: Output) => Promise<unknown>,
+  ownRefusals: Partial<Record<ApiFailure['code'], string>> = {},
 ): UseFormReturn<Values, unknown, Output> & Submission {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: defaultValues as DefaultValues<Values> });
   const [failure, setFailure] = useState<string>();
@@ -29,7 +30,7 @@ export function useAccountForm<Values extends FieldValues, Output>(
       await send(output);
     } catch (error) {
       if (!(error instanceof ApiFailure)) throw error;
-      const message = describeAccountFailure(error);
+      const message = ownRefusals[error.code] ?? describeAccountFailure(error);
       if (!error.field || !(error.field in defaultValues)) setFailure(message);
       else form.setError(error.field as FieldPath<Values>, { message }, { shouldFocus: true });
     }

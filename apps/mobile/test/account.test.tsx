@@ -100,6 +100,34 @@ it('shows a suspended, unconfirmed card offline, and follows the server once it 
   expect(screen.queryByText(/Suspended|Please confirm/)).toBeNull();
 });
 
+it('changes the e-mail address, and still knows the records as their own at the next sign-in', async () => {
+  await stored('deceased', TARO);
+  const profile = aProfile();
+  answerAsMember();
+  answer('POST /auth/login', () => ({ token: 'token', ...profile }));
+  answer('GET /account', () => profile);
+  await launchApp();
+  await goTo('SignIn');
+  await signInAs(profile.account.email);
+  await tap(/Club/, 'tab');
+  await tap('Change e-mail address');
+  await type('New e-mail address', 'ｎｅｗ＠example.com');
+  await type('Password', 'a long password');
+  answer('PUT /account/email', () => refusal('email_taken', 'email'));
+  await tap('Save');
+  await screen.findByText('Another account uses this e-mail address.');
+
+  answer('PUT /account/email', ({ email }) => Object.assign(profile.account, { email }) && profile);
+  await tap('Save');
+  await screen.findByText('new@example.com');
+
+  await act(() => sessionKeeper.end());
+  await goTo('SignIn');
+  await signInAs('new@example.com');
+  await waitFor(() => expect(session.getState().profile?.account.email).toBe('new@example.com'));
+  expect(people()).toEqual([TARO.name]);
+});
+
 it('restores with progress, brings the photo down and sets the reminders', async () => {
   const photoId = newId();
   const person = { ...TARO, id: newId(), photoUrl: photoUrlOf(photoId), updatedAt: new Date().toISOString() };

@@ -5,6 +5,7 @@ import { aPerson, someSettings } from '../../../testing/records';
 import { startSmtpSink } from '../../../testing/smtp';
 import { TRIES_PER_EMAIL } from '../src/accounts/limits';
 import { sweepSecretsJob } from '../src/accounts/mail-jobs';
+import { keepSecret } from '../src/accounts/mailed-secrets';
 import { refusal, serverForFile } from './support/shared-server';
 
 const inbox = await startSmtpSink();
@@ -23,6 +24,50 @@ async function mailedCode({ email }) {
   await askForCode(email);
   return /\d{8}/.exec((await inbox.waitFor(email, before + 1)).text)[0];
 }
+
+describe('changing the e-mail address', () => {
+  const change = (member, email, password = member.password) =>
+    member.call('PUT', '/account/email', { email, password });
+
+  test('moves the sign-in, mails one link to the new address, and ends what was mailed to the old', async () => {
+    const member = await server.join();
+    const oldLink = linkIn(await inbox.waitFor(member.email));
+    await fetch(oldLink);
+    const oldCode = await mailedCode(member);
+    const email = 'corrected@example.com';
+    for (const typed of [' Ｃｏｒｒｅｃｔｅｄ@example.com', email]) {
+      expect((await change(member, typed)).body.account).toMatchObject({ email, emailConfirmed: false });
+    }
+
+    expect((await fetch(oldLink)).status).toBe(404);
+    expect(await useCode(member.email, oldCode)).toMatchObject(refusal(400, 'invalid_code'));
+    const login = (email) => server.call('POST', '/auth/login', { email, password: member.password });
+    expect([(await login(member.email)).status, (await login(email)).status]).toEqual([401, 200]);
+
+    await fetch(linkIn(await inbox.waitFor(email)));
+    expect(await isConfirmed(member)).toBe(true);
+    expect((await useCode(email, await mailedCode({ email }))).status).toBe(200);
+    expect(inbox.to(email)).toHaveLength(2);
+  });
+
+  test('is refused with a wrong password, a taken address, or too often, and then changes nothing', async () => {
+    const [member, other] = [await server.join(), await server.join()];
+    expect((await change(member, 'free@example.com', 'a wrong password')).body.error.code).toBe('wrong_password');
+    for (let tries = 0; tries < TRIES_PER_EMAIL.confirmationMail.limit; tries++) {
+      expect((await change(member, other.email)).body.error).toMatchObject({ code: 'email_taken', field: 'email' });
+    }
+    expect((await change(member, 'free@example.com')).status).toBe(429);
+    expect((await member.call('GET', '/account')).body.account.email).toBe(member.email);
+  });
+
+  test('keeps no link that was being made for the old address', async () => {
+    const member = await server.join();
+    await change(member, 'moved-on@example.com');
+    const secret = { purpose: 'confirm', secretHash: 'late', expiresAt: new Date('2100-01-01') };
+    expect(await keepSecret(server.context.db, member.account, secret)).toBe(false);
+    expect(await server.sql(`select from mailed_secrets where secret_hash = 'late'`)).toEqual([]);
+  });
+});
 
 describe('the confirmation link', () => {
   test('comes on joining, in the member’s language, and works when opened twice', async () => {

@@ -45,6 +45,7 @@ export function MemberArea({ profile }: { profile: Profile }): ReactElement {
         <FactRow label={t('club.birthDate')} value={formatDate(birthDate, language)} />
         <Rule />
         <LinkRow label={t('club.editDetails')} onPress={() => navigation.navigate('MemberDetails')} />
+        <LinkRow label={t('account.email.title')} onPress={() => navigation.navigate('ChangeEmail')} />
         <LinkRow label={t('account.password.title')} onPress={() => navigation.navigate('ChangePassword')} />
       </Section>
     </>

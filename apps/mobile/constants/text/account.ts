@@ -7,6 +7,7 @@ export const account = defineText(
     signedOut: 'Your records are on this phone only. Members can back them up and bring them to a new phone.',
     fields: {
       email: 'E-mail address',
+      newEmail: 'New e-mail address',
       password: 'Password',
       currentPassword: 'Current password',
       newPassword: 'New password',
@@ -43,6 +44,11 @@ export const account = defineText(
       code: 'Code from the e-mail',
       submit: 'Set the password and sign in',
       again: 'Ask for a new code',
+    },
+    email: {
+      title: 'Change e-mail address',
+      note: 'From now on, sign in with the new address. We will send a link there to confirm it.',
+      taken: 'Another account uses this e-mail address.',
     },
     password: {
       title: 'Change password',
@@ -90,6 +96,7 @@ export const account = defineText(
     signedOut: '記録はこの端末にだけ保存されています。会員になると、バックアップして新しい端末に引き継げます。',
     fields: {
       email: 'メールアドレス',
+      newEmail: '新しいメールアドレス',
       password: 'パスワード',
       currentPassword: '今のパスワード',
       newPassword: '新しいパスワード',
@@ -127,6 +134,11 @@ export const account = defineText(
       code: 'メールに記載のコード',
       submit: '再設定してログイン',
       again: '新しいコードを受け取る',
+    },
+    email: {
+      title: 'メールアドレス変更',
+      note: '今後は新しいアドレスでログインしてください。確認のリンクを新しいアドレスにお送りします。',
+      taken: 'このメールアドレスは、別のアカウントで使われています。',
     },
     password: {
       title: 'パスワード変更',

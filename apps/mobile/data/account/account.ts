@@ -1,7 +1,8 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosResponse } from 'axios';
 import {
   profileSchema,
   sessionAnswerSchema,
+  type ChangeEmailBody,
   type ChangePasswordBody,
   type LoginBody,
   type MemberDetails,
@@ -46,6 +47,7 @@ export interface AccountActions extends Deletion {
   requestReset(email: string): Promise<unknown>;
   resetPassword(reset: ResetConfirmBody): Promise<boolean>;
   changePassword(passwords: ChangePasswordBody): Promise<unknown>;
+  changeEmail(change: ChangeEmailBody): Promise<void>;
   changeDetails(details: MemberDetails): Promise<void>;
   resendConfirmation(): Promise<unknown>;
   refreshProfile(): Promise<void>;
@@ -115,19 +117,25 @@ export function createAccountActions(parts: AccountParts): AccountActions {
       throw error;
     });
 
-  const refreshProfile = async (): Promise<void> =>
-    session.update(readAnswer(profileSchema, await api.get('/account')));
+  async function takeProfile(answer: AxiosResponse): Promise<void> {
+    const profile = readAnswer(profileSchema, answer);
+    await session.update(profile);
+    // Otherwise the member's own records would count as another account's at the next sign-in.
+    const { id, email } = profile.account;
+    const owner = store.readLocal(RECORDS_OWNER);
+    if (owner?.id === id && owner.email !== email) await store.writeLocal(RECORDS_OWNER, { id, email });
+  }
 
   return {
-    refreshProfile,
+    refreshProfile: () => api.get('/account').then(takeProfile),
     ...createDeletion({ store, api, session, sync, disownRecords: () => disownRecords('keep') }),
     join: (details) => enter(details.email, () => register(details)),
     signIn: (credentials) => enter(credentials.email, () => authenticate('/auth/login', credentials)),
     resetPassword: (reset) => enter(reset.email, () => confirmReset(reset)),
     requestReset: (email) => api.post('/auth/reset/request', { email, language: aboutPhone().language }),
     changePassword: (passwords) => api.put('/account/password', passwords),
-    changeDetails: async (details) =>
-      session.update(readAnswer(profileSchema, await api.put('/account/member', details))),
+    changeEmail: (change) => api.put('/account/email', change).then(takeProfile),
+    changeDetails: (details) => api.put('/account/member', details).then(takeProfile),
     resendConfirmation: () => api.post('/account/confirmation', {}),
     signOut: (records) =>
       sync.betweenSyncs(async () => {

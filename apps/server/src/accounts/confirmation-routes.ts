@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@memorial/core';
 import { z } from 'zod';
+import type { Database } from '../db/database';
 import { sessionOf } from '../http/access';
 import { sendPage } from '../http/page';
 import type { Routes } from '../http/routes';
@@ -7,12 +8,22 @@ import { throttle } from '../http/throttle';
 import { sha256 } from '../secrets';
 import { TRIES_PER_EMAIL } from './limits';
 import { confirmationMailJob } from './mail-jobs';
-import { confirmEmail, ownerOfSecret } from './mailed-secrets';
+import { confirmEmail, lockOwnerOfSecret, ownerOfSecret } from './mailed-secrets';
 import { readProfile } from './profile';
 import { WORDING } from './wording';
 
 // A link that a mail program has mangled still gets a page, not JSON.
 const linkSchema = z.object({ token: z.string().catch(''), language: z.enum(LANGUAGES).catch('ja') });
+
+async function confirmByLink(db: Database, tokenHash: string): Promise<boolean> {
+  const accountId = await ownerOfSecret(db, 'confirm', tokenHash);
+  if (!accountId) return false;
+  return db.transaction(async (tx) => {
+    const stands = await lockOwnerOfSecret(tx, accountId, 'confirm', tokenHash);
+    if (stands) await confirmEmail(tx, accountId);
+    return stands;
+  });
+}
 
 export const confirmationRoutes: Routes = (app, { db, boss }) => {
   app.post('/account/confirmation', async (request, reply) => {
@@ -26,10 +37,9 @@ export const confirmationRoutes: Routes = (app, { db, boss }) => {
     '/auth/confirm',
     { config: { access: 'public' }, exposeHeadRoute: false, schema: { querystring: linkSchema } },
     async ({ query: { token, language } }, reply) => {
-      const accountId = await ownerOfSecret(db, 'confirm', sha256(token));
-      if (accountId) await confirmEmail(db, accountId);
-      const { title, text } = WORDING[language][accountId ? 'confirmed' : 'staleLink'];
-      return sendPage(reply.code(accountId ? 200 : 404), language, title, `<p>${text}</p>`);
+      const confirmed = await confirmByLink(db, sha256(token));
+      const { title, text } = WORDING[language][confirmed ? 'confirmed' : 'staleLink'];
+      return sendPage(reply.code(confirmed ? 200 : 404), language, title, `<p>${text}</p>`);
     },
   );
 };

@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { accounts } from './tables';
+import { notSignedIn } from '../http/access';
+import type { Session } from './sessions';
+import { accounts, sessions } from './tables';
 
 /** Whoever writes an account's data takes this lock first. False when the account has been deleted. */
 export async function lockAccount(tx: Database, accountId: string): Promise<boolean> {
@@ -10,4 +12,10 @@ export async function lockAccount(tx: Database, accountId: string): Promise<bool
     .where(eq(accounts.id, accountId))
     .for('no key update');
   return rows.length > 0;
+}
+
+/** For a change of credentials. A reset may have signed this phone out while its password was being checked. */
+export async function lockSignedIn(tx: Database, { id, accountId }: Session): Promise<void> {
+  await lockAccount(tx, accountId);
+  if ((await tx.$count(sessions, eq(sessions.id, id))) === 0) throw notSignedIn();
 }

@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import type { Job } from '../jobs';
 import { smtpOptions } from '../mail/smtp-options';
 import { randomToken, sha256 } from '../secrets';
+import { keepSecret } from './mailed-secrets';
 import { hashResetCode } from './passwords';
 import { accounts, mailedSecrets } from './tables';
 import { CONFIRMATION_DAYS, WORDING } from './wording';
@@ -43,11 +44,18 @@ export const confirmationMailJob: Job<{ accountId: string }> = {
     if (!account || account.emailConfirmedAt) return;
     const token = randomToken();
     const expiresAt = minutesFromNow(CONFIRMATION_DAYS * 24 * 60);
-    await db.insert(mailedSecrets).values({ accountId, purpose: 'confirm', secretHash: sha256(token), expiresAt });
+    if (!(await keepSecret(db, account, { purpose: 'confirm', secretHash: sha256(token), expiresAt }))) return;
     const link = `${config.publicUrl}/auth/confirm?token=${token}&language=${account.language}`;
     await send(context, account.email, WORDING[account.language].confirmation(link));
   },
 };
+
+/** A failure is only logged: the address stands by now, and the link can be asked for again. */
+export async function queueConfirmation({ boss, log }: ServerContext, accountId: string): Promise<void> {
+  await boss
+    .send(confirmationMailJob.name, { accountId })
+    .catch((err: unknown) => log.error({ err }, 'confirmation mail not queued'));
+}
 
 export const resetMailJob: Job<{ accountId?: string; language?: Language | null }> = {
   name: 'reset-mail',
@@ -57,12 +65,9 @@ export const resetMailJob: Job<{ accountId?: string; language?: Language | null 
     const [account] = accountId ? await db.select().from(accounts).where(eq(accounts.id, accountId)) : [];
     if (!account) return;
     const code = `${randomInt(10 ** RESET_CODE_LENGTH)}`.padStart(RESET_CODE_LENGTH, '0');
-    await db.insert(mailedSecrets).values({
-      accountId: account.id,
-      purpose: 'reset',
-      secretHash: await hashResetCode(account.email, code),
-      expiresAt: minutesFromNow(RESET_CODE_MINUTES),
-    });
+    const secretHash = await hashResetCode(account.email, code);
+    const expiresAt = minutesFromNow(RESET_CODE_MINUTES);
+    if (!(await keepSecret(db, account, { purpose: 'reset', secretHash, expiresAt }))) return;
     await send(context, account.email, WORDING[language ?? account.language].reset(code));
   },
 };

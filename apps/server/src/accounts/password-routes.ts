@@ -5,17 +5,17 @@ import {
   sessionAnswerSchema,
 } from '@memorial/core';
 import { eq } from 'drizzle-orm';
-import { notSignedIn, sessionOf } from '../http/access';
+import { sessionOf } from '../http/access';
 import { ApiError } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { forgetTries, throttle } from '../http/throttle';
 import { TRIES_PER_EMAIL, TRIES_PER_NETWORK_ADDRESS } from './limits';
-import { lockAccount } from './lock';
+import { lockSignedIn } from './lock';
 import { resetMailJob } from './mail-jobs';
-import { confirmEmail, ownerOfSecret } from './mailed-secrets';
+import { confirmEmail, lockOwnerOfSecret, ownerOfSecret } from './mailed-secrets';
 import { hashPassword, hashResetCode, replacePassword, requirePassword } from './passwords';
 import { answerSignIn } from './sessions';
-import { accounts, sessions } from './tables';
+import { accounts } from './tables';
 
 const invalidCode = (): ApiError =>
   new ApiError('invalid_code', 'This code is wrong or has expired. Please ask for a new one.', { field: 'code' });
@@ -28,9 +28,7 @@ export const passwordRoutes: Routes = (app, { db, boss }) => {
     await requirePassword(db, accountId, [currentPassword, newPassword], 'currentPassword');
     const passwordHash = await hashPassword(newPassword);
     await db.transaction(async (tx) => {
-      await lockAccount(tx, accountId);
-      // A reset may have signed this phone out meanwhile.
-      if ((await tx.$count(sessions, eq(sessions.id, id))) === 0) throw notSignedIn();
+      await lockSignedIn(tx, { id, accountId });
       await replacePassword(tx, accountId, passwordHash, id);
     });
     return reply.code(204).send();
@@ -60,9 +58,7 @@ export const passwordRoutes: Routes = (app, { db, boss }) => {
       if (!accountId) throw invalidCode();
       const passwordHash = await hashPassword(password);
       return db.transaction(async (tx) => {
-        await lockAccount(tx, accountId);
-        // Of two requests with one code, the second finds it spent.
-        if (!(await ownerOfSecret(tx, 'reset', codeHash))) throw invalidCode();
+        if (!(await lockOwnerOfSecret(tx, accountId, 'reset', codeHash))) throw invalidCode();
         await replacePassword(tx, accountId, passwordHash);
         await confirmEmail(tx, accountId);
         await forgetTries(tx, [TRIES_PER_EMAIL.password, TRIES_PER_EMAIL.resetCode], email);

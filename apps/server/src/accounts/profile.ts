@@ -8,6 +8,9 @@ import { accounts, members } from './tables';
 /** The latest date that can be "today" on a phone. */
 export const latestToday = (now: Date): CalendarDate => addDays(japanClock(now).date, 1);
 
+export const emailTaken = (): ApiError =>
+  new ApiError('email_taken', 'This e-mail address already has an account.', { field: 'email' });
+
 export function checkBirthDate(birthDate: CalendarDate): void {
   const issue = memberBirthDate(latestToday(new Date())).safeParse(birthDate).error?.issues[0];
   if (issue) throw new ApiError('invalid_request', issue.message, { field: 'birthDate' });

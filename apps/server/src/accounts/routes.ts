@@ -1,12 +1,13 @@
 import type { Routes } from '../http/routes';
 import { confirmationRoutes } from './confirmation-routes';
+import { emailRoutes } from './email-routes';
 import { passwordRoutes } from './password-routes';
 import { phoneRoutes } from './phone-routes';
 import { profileRoutes } from './profile-routes';
 import { signInRoutes } from './sign-in-routes';
 
 export const accountRoutes: Routes = async (app, context) => {
-  for (const routes of [signInRoutes, profileRoutes, passwordRoutes, confirmationRoutes, phoneRoutes]) {
+  for (const routes of [signInRoutes, profileRoutes, emailRoutes, passwordRoutes, confirmationRoutes, phoneRoutes]) {
     await routes(app, context);
   }
 };

@@ -5,15 +5,17 @@ import { ApiError } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { throttle } from '../http/throttle';
 import { TRIES_PER_NETWORK_ADDRESS } from './limits';
-import { confirmationMailJob } from './mail-jobs';
+import { queueConfirmation } from './mail-jobs';
 import { checkPassword, hashPassword } from './passwords';
-import { checkBirthDate } from './profile';
+import { checkBirthDate, emailTaken } from './profile';
 import { answerSignIn } from './sessions';
 import { accounts, members, sessions } from './tables';
 
 const wrongCredentials = (): ApiError => new ApiError('wrong_credentials', 'The e-mail address or password is wrong.');
 
-export const signInRoutes: Routes = (app, { db, boss, log }) => {
+export const signInRoutes: Routes = (app, context) => {
+  const { db } = context;
+
   app.post(
     '/auth/register',
     { config: { access: 'public' }, schema: { body: registerBodySchema, response: { 201: sessionAnswerSchema } } },
@@ -28,16 +30,11 @@ export const signInRoutes: Routes = (app, { db, boss, log }) => {
           .values({ email, passwordHash, language: body.language ?? undefined })
           .onConflictDoNothing()
           .returning({ id: accounts.id });
-        if (!account) {
-          throw new ApiError('email_taken', 'This e-mail address already has an account.', { field: 'email' });
-        }
+        if (!account) throw emailTaken();
         await tx.insert(members).values({ accountId: account.id, fullName, reading, phone, birthDate });
         return answerSignIn(tx, account.id, body);
       });
-      // The account stands by now, and the link can be asked for again.
-      await boss
-        .send(confirmationMailJob.name, { accountId: answer.account.id })
-        .catch((err: unknown) => log.error({ err }, 'confirmation mail not queued'));
+      await queueConfirmation(context, answer.account.id);
       return reply.code(201).send(answer);
     },
   );

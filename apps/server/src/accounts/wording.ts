@@ -7,13 +7,13 @@ export const WORDING = {
   en: {
     confirmation: (link: string) => ({
       subject: 'Please confirm your e-mail address',
-      text: `Thank you for joining the Memorial Reminder members' club.
+      text: `Thank you for being part of the Memorial Reminder members' club.
 
 Please open this link within ${CONFIRMATION_DAYS} days to confirm your e-mail address:
 
 ${link}
 
-If you did not join, please ignore this message.
+If you did not give us this address, please ignore this message.
 `,
     }),
     reset: (code: string) => ({
@@ -33,7 +33,7 @@ If you did not ask for a code, please ignore this message. Your password stays a
   ja: {
     confirmation: (link: string) => ({
       subject: 'メールアドレスのご確認',
-      text: `「命日ごよみ」の会員クラブにご入会いただき、ありがとうございます。
+      text: `「命日ごよみ」の会員クラブをご利用いただき、ありがとうございます。
 
 ${CONFIRMATION_DAYS}日以内に次のリンクを開いて、メールアドレスの確認をお願いいたします。
 

@@ -68,6 +68,9 @@ export const resetConfirmBodySchema = z.object({
 /** `PUT /account/password`: 204, and ends every other sign-in. */
 export const changePasswordBodySchema = z.object({ currentPassword: currentPassword(), newPassword: newPassword() });
 
+/** `PUT /account/email`: the profile, with the address unconfirmed until its link is opened. */
+export const changeEmailBodySchema = z.object({ email: emailAddress(), password: currentPassword() });
+
 /** `DELETE /account`: 204. (`POST /account/confirmation`, which mails the link again, has no body.) */
 export const deleteAccountBodySchema = z.object({ password: currentPassword() });
 
@@ -97,4 +100,5 @@ export type RegisterBody = z.infer<typeof registerBodySchema>;
 export type LoginBody = z.infer<typeof loginBodySchema>;
 export type ResetConfirmBody = z.infer<typeof resetConfirmBodySchema>;
 export type ChangePasswordBody = z.infer<typeof changePasswordBodySchema>;
+export type ChangeEmailBody = z.infer<typeof changeEmailBodySchema>;
 export type SignedInPhone = z.infer<typeof signedInPhoneSchema>;

@@ -37,6 +37,7 @@ export const SCREEN_NAMES = [
   'MailPreview',
   'SignIn',
   'ResetPassword',
+  'ChangeEmail',
   'ChangePassword',
   'MemberDetails',
   'DeleteAccount',
