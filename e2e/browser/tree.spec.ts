@@ -17,6 +17,8 @@ function familyOf(sketch: string) {
   return { treeMembers, treeLinks };
 }
 
+const ADD_RELATIVE = '[aria-label^="Add a relative"]';
+
 const FAMILY =
   'Taro=Hanako Taro=Kiyo Taro>Ichiro Hanako>Ichiro Taro>Keiko Hanako>Keiko Taro>Jiro Kiyo>Jiro Kiyo>Yumi ' +
   'Gen=Ume Gen>Taro Ume>Taro Ichiro=Mari Ichiro>Ken Mari>Ken Shozo>Mari Gen>Saburo Ume>Saburo';
@@ -47,6 +49,25 @@ test('the tree opens on people, and can be dragged, pinched and zoomed', async (
 
   for (let taps = 0; taps < 5; taps++) await button(page, 'Zoom out').click();
   for (const name of new Set(FAMILY.split(/[ >=]/))) await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a large tree shows the cards in view first, and then all the others', async ({ newPhone }) => {
+  const sketch = Array.from({ length: 99 }, (_, index) => `m${Math.floor(index / 3)}>m${index + 1}`).join(' ');
+  const page = await newPhone({ records: familyOf(sketch) });
+  const firstDrawn = page.evaluate(
+    (selector) =>
+      new Promise<number>((resolve) =>
+        new MutationObserver(() => {
+          const { length } = document.querySelectorAll(selector);
+          if (length) resolve(length);
+        }).observe(document.body, { childList: true, subtree: true }),
+      ),
+    ADD_RELATIVE,
+  );
+  await tab(page, 'Family Tree').click();
+  expect(await firstDrawn).toBeLessThan(25);
+  await expect(button(page, 'm0')).toBeInViewport();
+  await expect(page.locator(ADD_RELATIVE)).toHaveCount(100, { timeout: 60_000 });
 });
 
 for (const language of ['en', 'ja'] as const) {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import type { TreeLink, TreeMember } from '@memorial/core';
 import { layOutTree, type Line, type Point, type Size } from '@memorial/core/tree-layout';
 import { PillButton } from '@/components/button/PillButton';
 import { tw } from '@/constants/theme';
+import { useGrowingReach } from '@/hooks/useGrowingReach';
 import { usePanZoom } from '@/hooks/usePanZoom';
 import { MemberCard, useCardSize } from './MemberCard';
 
@@ -14,14 +15,17 @@ const ZOOM_STEP = 1.4;
 const PANNABLE = { dataSet: { pannable: '' } };
 
 // Views, not one SVG: Android draws an SVG into a bitmap, and refuses one the size of a large tree.
-function Stroke({ type, x, y, width, height }: Line): ReactElement {
+const Stroke = memo(function Stroke({ type, x, y, width, height }: Line): ReactElement {
   const box = { left: x - 1, top: y - 1, width: width + 2, height: height + 2 };
   // A marriage is a double line.
   if (type === 'spouse' && !height) {
     return <View style={[tw`absolute border-b-2 border-t-2 border-link`, box, { top: y - 4, height: 8 }]} />;
   }
   return <View style={[tw`absolute bg-link`, box]} />;
-}
+});
+
+const distanceTo = (from: Point, { x, y, width = 0, height = 0 }: Point & Partial<Size>): number =>
+  Math.hypot(Math.max(x - from.x, 0, from.x - x - width), Math.max(y - from.y, 0, from.y - y - height));
 
 /** The drawn tree, which opens on the member who was edited last. `members` is never empty. */
 export function TreeCanvas({ members, links }: { members: TreeMember[]; links: TreeLink[] }): ReactElement {
@@ -32,8 +36,8 @@ export function TreeCanvas({ members, links }: { members: TreeMember[]; links: T
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const { gesture, style, zoomBy, justDragged } = usePanZoom(tree, frame, latest);
   // What is in view comes first; a large tree's other cards follow.
-  const whole = useDeferredValue(true, false);
-  const drawn = ({ x, y }: Point): boolean => whole || Math.hypot(x - latest.x, y - latest.y) < 4 * width;
+  const reach = useGrowingReach(tree.cards, latest);
+  const drawn = (part: Point): boolean => distanceTo(latest, part) <= reach;
 
   return (
     <GestureHandlerRootView style={tw`flex-1 gap-2`}>
@@ -50,9 +54,7 @@ export function TreeCanvas({ members, links }: { members: TreeMember[]; links: T
             testID="tree"
             style={[tw`absolute`, { width: tree.width, height: tree.height, transformOrigin: 'top left' }, style]}
           >
-            {tree.lines.filter(drawn).map((line, index) => (
-              <Stroke key={index} {...line} />
-            ))}
+            {tree.lines.map((line, index) => drawn(line) && <Stroke key={index} {...line} />)}
             {tree.cards.filter(drawn).map((card) => (
               <MemberCard key={card.member.id} {...card} {...{ width, height, justDragged }} />
             ))}
