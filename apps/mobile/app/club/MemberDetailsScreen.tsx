@@ -4,6 +4,7 @@ import { formatDate } from '@memorial/core';
 import { ConsentNotice } from '@/components/account/ConsentNotice';
 import { MemberFields } from '@/components/account/MemberFields';
 import { SubmitButton } from '@/components/account/SubmitButton';
+import { AfterFirstFrame } from '@/components/layout/AfterFirstFrame';
 import { Screen } from '@/components/layout/Screen';
 import { account } from '@/context/account';
 import { useAccountForm } from '@/hooks/useAccountForm';
@@ -13,7 +14,7 @@ import { useMemberDetailsSchema } from '@/hooks/useMemberDetailsSchema';
 import { useProfile } from '@/hooks/useProfile';
 import { useLanguage } from '@/hooks/useSettings';
 
-export function MemberDetailsScreen(): ReactElement {
+function MemberDetailsForm(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const finish = useFinish();
@@ -25,10 +26,21 @@ export function MemberDetailsScreen(): ReactElement {
   );
   useLeaveGuard(form.formState.isDirty && !form.busy);
   return (
-    <Screen title={t('club.editDetails')}>
+    <>
       <MemberFields control={form.control} />
       <SubmitButton form={form} label={t('common.save')} />
       <ConsentNotice />
+    </>
+  );
+}
+
+export function MemberDetailsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('club.editDetails')}>
+      <AfterFirstFrame>
+        <MemberDetailsForm />
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -49,14 +49,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Words type="small" tone="secondary">
           {t('settings.switchesNote')}
         </Words>
-        <Rule />
-        <ReminderTimeForm />
-        <Rule />
-        <LinkRow
-          label={t('reminders.check.title')}
-          detail={t('reminders.check.question')}
-          onPress={() => navigation.navigate('ReminderCheck')}
-        />
+        <AfterFirstFrame>
+          <Rule />
+          <ReminderTimeForm />
+          <Rule />
+          <LinkRow
+            label={t('reminders.check.title')}
+            detail={t('reminders.check.question')}
+            onPress={() => navigation.navigate('ReminderCheck')}
+          />
+        </AfterFirstFrame>
       </Section>
 
       <AfterFirstFrame>

@@ -12,6 +12,7 @@ import { tw } from '@/constants/theme';
 import type { ListQuery } from '@/context/company';
 import { failureCode } from '@/data/api/client';
 import { useOnline } from '@/hooks/useOnline';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { Screen, useContentPadding } from './Screen';
 
 interface Props<Item> {
@@ -25,31 +26,34 @@ interface Props<Item> {
 // New items come in at the top, where they should be seen.
 const FOLLOW_THE_TOP = { disabled: true };
 
-function CompanyList<Item extends { id: string }>({ query, items, empty, renderItem }: Props<Item>): ReactElement {
+/** Apart from the list, which would measure every row again at each change of focus. */
+function Freshness({ query, hasCopy }: { query: ListQuery; hasCopy: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const padding = useContentPadding();
   const online = useOnline();
   const { error, isFetching, refetch } = useQuery({ ...query, enabled: useIsFocused() });
   const offline = !online || failureCode(error) === 'offline';
-
-  const banner = (offline || error) && (
+  if (!offline && !error) return hasCopy ? null : <Spinner />;
+  return (
     <View style={tw`pb-3`}>
       <Notice
         title={offline ? t('common.offline') : t('announcements.list.notUpdated')}
-        message={t(items ? 'announcements.list.lastCopy' : 'announcements.list.noCopy')}
+        message={t(hasCopy ? 'announcements.list.lastCopy' : 'announcements.list.noCopy')}
       >
         <PillButton look="outline" label={t('common.retry')} busy={isFetching} onPress={refetch} />
       </Notice>
     </View>
   );
+}
 
+function CompanyList<Item extends { id: string }>({ query, items, empty, renderItem }: Props<Item>): ReactElement {
+  const padding = useContentPadding();
   return (
     <FlashList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={tw`pb-3`}>{renderItem(item)}</View>}
-      ListHeaderComponent={banner}
-      ListEmptyComponent={items ? <EmptyState {...empty} /> : banner ? null : <Spinner />}
+      ListHeaderComponent={<Freshness query={query} hasCopy={items !== undefined} />}
+      ListEmptyComponent={items && <EmptyState {...empty} />}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={padding}
     />
@@ -60,7 +64,9 @@ function CompanyList<Item extends { id: string }>({ query, items, empty, renderI
 export function CompanyListScreen<Item extends { id: string }>(props: Props<Item>): ReactElement {
   return (
     <Screen title={props.title} scroll={false}>
-      <CompanyList {...props} />
+      <AfterFirstFrame>
+        <CompanyList {...props} />
+      </AfterFirstFrame>
     </Screen>
   );
 }
