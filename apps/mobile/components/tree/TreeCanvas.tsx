@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type { TreeLink, TreeMember } from '@memorial/core';
-import { layOutTree, type Line, type Point, type Size } from '@memorial/core/tree-layout';
+import { layOutTree, type Line, type Size } from '@memorial/core/tree-layout';
 import { PillButton } from '@/components/button/PillButton';
 import { tw } from '@/constants/theme';
-import { useGrowingReach } from '@/hooks/useGrowingReach';
+import { useNearestFirst } from '@/hooks/useNearestFirst';
 import { usePanZoom } from '@/hooks/usePanZoom';
 import { MemberCard, useCardSize } from './MemberCard';
 
@@ -24,9 +24,6 @@ const Stroke = memo(function Stroke({ type, x, y, width, height }: Line): ReactE
   return <View style={[tw`absolute bg-link`, box]} />;
 });
 
-const distanceTo = (from: Point, { x, y, width = 0, height = 0 }: Point & Partial<Size>): number =>
-  Math.hypot(Math.max(x - from.x, 0, from.x - x - width), Math.max(y - from.y, 0, from.y - y - height));
-
 /** The drawn tree, which opens on the member who was edited last. `members` is never empty. */
 export function TreeCanvas({ members, links }: { members: TreeMember[]; links: TreeLink[] }): ReactElement {
   const { t } = useTranslation();
@@ -36,8 +33,7 @@ export function TreeCanvas({ members, links }: { members: TreeMember[]; links: T
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const { gesture, style, zoomBy, justDragged } = usePanZoom(tree, frame, latest);
   // What is in view comes first; a large tree's other cards follow.
-  const reach = useGrowingReach(tree.cards, latest);
-  const drawn = (part: Point): boolean => distanceTo(latest, part) <= reach;
+  const drawn = useNearestFirst(tree.cards, latest);
 
   return (
     <GestureHandlerRootView style={tw`flex-1 gap-2`}>
