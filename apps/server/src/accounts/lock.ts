@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { notSignedIn } from '../http/access';
 import type { Session } from './sessions';
@@ -11,6 +11,16 @@ export async function lockAccount(tx: Database, accountId: string): Promise<bool
     .from(accounts)
     .where(eq(accounts.id, accountId))
     .for('no key update');
+  return rows.length > 0;
+}
+
+/** Keeps the account as it is until the transaction ends. False when it no longer meets `unchanged`. */
+export async function holdAccount(tx: Database, accountId: string, unchanged: SQL): Promise<boolean> {
+  const rows = await tx
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(and(eq(accounts.id, accountId), unchanged))
+    .for('share');
   return rows.length > 0;
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { lockAccount } from './lock';
+import { holdAccount, lockAccount } from './lock';
 import { accounts, mailedSecrets } from './tables';
 
 /** False when the account has left this address since it was read, so that the secret must not be mailed. */
@@ -10,10 +10,9 @@ export function keepSecret(
   secret: Omit<typeof mailedSecrets.$inferInsert, 'accountId'>,
 ): Promise<boolean> {
   return db.transaction(async (tx) => {
-    const unchanged = and(eq(accounts.id, id), eq(accounts.email, email));
-    const [held] = await tx.select({ id: accounts.id }).from(accounts).where(unchanged).for('share');
+    const held = await holdAccount(tx, id, eq(accounts.email, email));
     if (held) await tx.insert(mailedSecrets).values({ ...secret, accountId: id });
-    return held !== undefined;
+    return held;
   });
 }
 

@@ -1,10 +1,11 @@
 import { loginBodySchema, registerBodySchema, sessionAnswerSchema } from '@memorial/core';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { sessionOf } from '../http/access';
 import { ApiError } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { throttle } from '../http/throttle';
 import { TRIES_PER_NETWORK_ADDRESS } from './limits';
+import { holdAccount } from './lock';
 import { queueConfirmation } from './mail-jobs';
 import { checkPassword, hashPassword } from './passwords';
 import { checkBirthDate, emailTaken } from './profile';
@@ -48,8 +49,7 @@ export const signInRoutes: Routes = (app, context) => {
       if (!(await checkPassword(db, account ?? { email }, password)) || !account) throw wrongCredentials();
       return db.transaction(async (tx) => {
         // A reset that lands while the password is being checked must not leave this sign-in standing.
-        const unchanged = and(eq(accounts.id, account.id), eq(accounts.passwordHash, account.passwordHash));
-        const [held] = await tx.select({ id: accounts.id }).from(accounts).where(unchanged).for('share');
+        const held = await holdAccount(tx, account.id, eq(accounts.passwordHash, account.passwordHash));
         if (!held) throw wrongCredentials();
         return answerSignIn(tx, account.id, phone);
       });
