@@ -101,7 +101,7 @@ describe('the layout', () => {
     const family = fc.array(link, { minLength: 1, maxLength: 40, size: 'max' });
     fc.assert(
       fc.property(family, (links) => expectEveryoneDrawn(draw(links.join(' ')))),
-      { seed: 11, numRuns: 100 },
+      { seed: 11, numRuns: 150 },
     );
   });
 });
