@@ -1,5 +1,5 @@
 import { addDays, formatDate, standardServiceDate, standardServiceTitle, weekdayOf } from '@memorial/core';
-import { inDays } from '../support/notify';
+import { inDays } from '../../testing/days';
 import { button, dialogButton, expect, field, fill, tab, test, text } from '../support/test';
 import { like, wordsIn } from '../support/words';
 

@@ -1,7 +1,8 @@
+import { inDays } from '../../testing/days';
 import { runMail } from '../../apps/server/src/mail/run';
 import { anAddress, aPerson, aService } from '../../testing/records';
 import { signInAs } from '../support/club';
-import { addressRow, inDays } from '../support/notify';
+import { addressRow } from '../support/notify';
 import { audit, button, dialogButton, expect, field, launchApp, test, text } from '../support/test';
 
 const [ICHIRO, KEIKO, JIRO, YUMI] = ['ichiro@example.com', 'keiko@example.org', 'jiro@example.net', 'yumi@example.com'];

@@ -103,9 +103,7 @@ it('shows a suspended, unconfirmed card offline, and follows the server once it 
 it('changes the e-mail address, and still knows the records as their own at the next sign-in', async () => {
   await stored('deceased', TARO);
   const profile = aProfile();
-  answerAsMember();
-  answer('POST /auth/login', () => ({ token: 'token', ...profile }));
-  answer('GET /account', () => profile);
+  answerAsMember(profile);
   await launchApp();
   await goTo('SignIn');
   await signInAs(profile.account.email);

@@ -4,13 +4,13 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform, StyleSheet } from 'react-native';
-import { addDays, japanClock } from '@memorial/core';
 import { Root } from '@/app/Root';
 import { navigationRef } from '@/app/routes';
 import { colors } from '@/constants/theme';
 import { checkAnnouncements, listenTo } from '@/context/company';
 import { store } from '@/context/records';
 import { lensShare } from '@/device/camera-support';
+import { inDays } from '../../../testing/days';
 import { setOnline, signedIn } from './support/account';
 import { goTo, launchApp, tap, type } from './support/app';
 import { camera } from './support/camera';
@@ -135,7 +135,6 @@ describe('announcements', () => {
 });
 
 it('lists coupons with the expired one greyed and last, and shows a good one at the counter', async () => {
-  const inDays = (days: number) => addDays(japanClock(new Date()).date, days);
   const coupon = (shopName: string, ends: number) => ({
     id: shopName,
     shopName,

@@ -1,18 +1,17 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { addDays, japanClock } from '@memorial/core';
 import { account } from '@/context/account';
 import { dialogs } from '@/context/dialog';
 import { refreshMail } from '@/context/mail';
 import { editor, store } from '@/context/records';
 import { SERVICE_CHANGES } from '@/data/mail/changes';
 import { MAIL_CACHE } from '@/data/mail/overview';
+import { inDays } from '../../../testing/days';
 import { answerAsMember, signedIn } from './support/account';
 import { goTo, launchApp, stored, tap, type } from './support/app';
 import { aDelivery, anOverview } from './support/mail';
 import { answer, calls, refusal, resetServer } from './support/server';
 
 const KEIKO = 'keiko@example.org';
-const inDays = (days) => addDays(japanClock(new Date()).date, days);
 const addresses = () => store.state.getState().records.notifyEmails.map(({ address }) => address);
 const posted = (route) => calls.filter((call) => call.route === route).map(({ body }) => body);
 

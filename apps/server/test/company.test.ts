@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { inDays } from '../../../testing/days';
 import { dumpDatabase } from '../../../testing/postgres';
 import { aPerson } from '../../../testing/records';
 import { startTestServer, type TestServer } from '../../../testing/server';
 import { forgetQrPeopleJob, redeem as redeemFor } from '../src/company/redeem';
-import { clearOfMidnight, inDays } from './support/clock';
+import { clearOfMidnight } from './support/clock';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { inDays } from '../../../testing/days';
 import { callerOf, joinClub, signIn } from '../../../testing/api';
 import { aPicture, photoForm } from '../../../testing/photos';
 import { queryOnce, startPostgres } from '../../../testing/postgres';
 import { anAddress, aPerson, aService } from '../../../testing/records';
 import { spawnServer } from '../../../testing/server-process';
 import { startSmtpSink } from '../../../testing/smtp';
-import { hurryMailRuns, inDays } from './support/clock';
+import { hurryMailRuns } from './support/clock';
 
 // Two API processes and two workers in production mode, started together on an empty database.
 const [cluster, inbox] = await Promise.all([startPostgres(), startSmtpSink()]);

@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { addDays, formatMoment, japanInstant } from '@memorial/core';
+import { inDays } from '../../../testing/days';
 import { aPerson } from '../../../testing/records';
 import { signInAs } from '../../support/club';
-import { addressRow, inDays } from '../../support/notify';
+import { addressRow } from '../../support/notify';
 import { button, dialogButton, expect, field, test, text } from '../../support/test';
 
 test('check 6: at the reminder time a reminder shows, the e-mail arrives once, and emailSentAt is set', async ({

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, formatDateInFull, japanInstant } from '@memorial/core';
 import { describe, expect, test } from 'vitest';
+import { inDays } from '../../../../testing/days';
 import { dumpDatabase } from '../../../../testing/postgres';
 import { anAddress, aService, edited, tombstoneOf } from '../../../../testing/records';
 import { MOST_SHOWN } from '../../src/mail/overview';
-import { DAY, DUE, inDays, later, mailRig, overviewOf, sentAtOf, statesOf, stopLinkIn } from './support';
+import { DAY, DUE, later, mailRig, overviewOf, sentAtOf, statesOf, stopLinkIn } from './support';
 
 const rig = mailRig();
 const sendNow = ({ member, service }) => member.call('POST', '/mail/send-now', { serviceId: service.id });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { inDays } from '../../../../testing/days';
 import { edited } from '../../../../testing/records';
-import { inDays, later, mailRig, sentAtOf, statesOf } from './support';
+import { later, mailRig, sentAtOf, statesOf } from './support';
 
 const rig = mailRig();
 const minutesAgo = (minutes: number) => later(new Date(), -minutes).toISOString();

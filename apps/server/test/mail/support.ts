@@ -1,13 +1,12 @@
 import { addDays, japanInstant, type MailOverview, type MemorialService } from '@memorial/core';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { inDays } from '../../../../testing/days';
 import type { TestMember } from '../../../../testing/api';
 import { anAddress, aPerson, aService } from '../../../../testing/records';
 import { startTestServer, type TestServer } from '../../../../testing/server';
 import { startSmtpSink, type SmtpSink } from '../../../../testing/smtp';
 import { runMail } from '../../src/mail/run';
-import { inDays } from '../support/clock';
 
-export { inDays };
 export const later = (moment: Date, minutes: number) => new Date(moment.getTime() + minutes * 60_000);
 
 /** A service on DAY with the usual lead and reminder time is mailed at DUE. */

@@ -1,8 +1,9 @@
 import { addDays, japanInstant } from '@memorial/core';
 import { expect, test } from 'vitest';
+import { inDays } from '../../../../testing/days';
 import { signIn } from '../../../../testing/api';
 import { anAddress, aPerson, aService, edited, someSettings } from '../../../../testing/records';
-import { DAY, DUE, inDays, later, mailRig, overviewOf, sentAtOf, statesOf } from './support';
+import { DAY, DUE, later, mailRig, overviewOf, sentAtOf, statesOf } from './support';
 
 const rig = mailRig();
 const dueOf = async (member) => new Date((await overviewOf(member)).deliveries[0].at);

@@ -1,10 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addDays, japanClock, japanInstant } from '@memorial/core';
+import { japanInstant } from '@memorial/core';
 import { onTestFinished } from 'vitest';
+import { inDays } from '../../../../testing/days';
 
 const MARGIN_MS = 30_000;
-
-export const inDays = (days: number) => addDays(japanClock(new Date()).date, days);
 
 /** For a test in which it and the server must agree on today's date. */
 export async function clearOfMidnight() {
